@@ -1,0 +1,32 @@
+const NATIVE_ADAPTER_DIRECTORY = '<rootDir>/app/device/native/';
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    '<rootDir>/app',
+    {
+      displayName: 'node',
+      testEnvironment: '<rootDir>/dev/jest/nodeEnvironment.js',
+      setupFiles: ['<rootDir>/dev/jest/seedPropertyTests.js'],
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      testPathIgnorePatterns: ['/node_modules/', NATIVE_ADAPTER_DIRECTORY],
+      modulePathIgnorePatterns: ['<rootDir>/(core|server)/dist/'],
+      transform: {
+        '\\.ts$': [
+          '@swc/jest',
+          {
+            jsc: {
+              target: 'es2022',
+              parser: {syntax: 'typescript', decorators: true},
+              transform: {
+                legacyDecorator: true,
+                decoratorMetadata: true,
+                useDefineForClassFields: false,
+              },
+            },
+          },
+        ],
+      },
+    },
+  ],
+};
