@@ -1,0 +1,14 @@
+const MILLIMETRES_PER_INCH = 25.4;
+const GRAMS_PER_POUND = 453.59237;
+const CUBIC_INCHES_PER_POUND = 800;
+
+/**
+ * Applies the anglers' formula, pounds = length × girth² ÷ 800 in inches.
+ * Returns whole grams, and at least 1 so that no valid fish weighs nothing.
+ */
+export const estimateWeightG = (lengthMm: number, girthMm: number): number => {
+  const lengthInches = lengthMm / MILLIMETRES_PER_INCH;
+  const girthInches = girthMm / MILLIMETRES_PER_INCH;
+  const pounds = (lengthInches * girthInches ** 2) / CUBIC_INCHES_PER_POUND;
+  return Math.max(1, Math.round(pounds * GRAMS_PER_POUND));
+};

@@ -1,0 +1,17 @@
+export type MediaErrorCode =
+  | 'unreadable_media'
+  | 'unsupported_media'
+  | 'media_too_large'
+  | 'video_too_long';
+
+/** A fault of the file rather than of the server. The message names the cause for the sender. */
+export class MediaError extends Error {
+  constructor(
+    readonly code: MediaErrorCode,
+    message: string,
+    options?: ErrorOptions,
+  ) {
+    super(message, options);
+    this.name = 'MediaError';
+  }
+}
