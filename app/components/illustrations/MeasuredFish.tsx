@@ -1,0 +1,48 @@
+import Svg, {Circle, Path} from 'react-native-svg';
+import {useColors, type ColorRole} from '../../helpers/theme';
+import {FishShape} from './FishShape';
+import {BALL_COLORS} from './MarkerIllustration';
+
+const VIEW_WIDTH = 208;
+const VIEW_HEIGHT = 116;
+const TICK_COUNT = 21;
+
+const RULER_PATH = Array.from(
+  {length: TICK_COUNT},
+  (_, index) => `M${4 + index * 10} 114v${index % 5 === 0 ? -12 : -6}`,
+)
+  .concat('M3 114H205')
+  .join('');
+
+interface MeasuredFishProps {
+  width?: number;
+  fishColor?: ColorRole;
+  rulerColor?: ColorRole;
+  backgroundColor?: ColorRole;
+}
+
+/** The app's emblem: a fish and a ball above a ruler. */
+export const MeasuredFish = ({
+  width = VIEW_WIDTH,
+  fishColor = 'accent',
+  rulerColor = 'text',
+  backgroundColor = 'background',
+}: MeasuredFishProps) => {
+  const colors = useColors();
+  return (
+    <Svg
+      aria-hidden
+      width={width}
+      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
+      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
+      <FishShape
+        x={4}
+        y={0}
+        color={colors[fishColor]}
+        detailColor={colors[backgroundColor]}
+      />
+      <Circle cx={22} cy={83} r={10} fill={BALL_COLORS.ball40} />
+      <Path d={RULER_PATH} stroke={colors[rulerColor]} strokeWidth={2} />
+    </Svg>
+  );
+};

@@ -1,0 +1,19 @@
+import {defineMessages} from 'react-intl';
+
+export const messages = defineMessages({
+  errorTitle: {id: 'components.errorTitle', defaultMessage: 'That didn’t load'},
+  removeItem: {id: 'components.removeItem', defaultMessage: 'Remove {name}'},
+  clearSearch: {id: 'components.clearSearch', defaultMessage: 'Clear search'},
+  zoomIn: {id: 'components.zoomIn', defaultMessage: 'Zoom in'},
+  zoomOut: {id: 'components.zoomOut', defaultMessage: 'Zoom out'},
+  discardTitle: {
+    id: 'components.discardTitle',
+    defaultMessage: 'Discard your changes?',
+  },
+  discardMessage: {
+    id: 'components.discardMessage',
+    defaultMessage: 'What you entered hasn’t been saved.',
+  },
+  discard: {id: 'components.discard', defaultMessage: 'Discard'},
+  keepEditing: {id: 'components.keepEditing', defaultMessage: 'Keep editing'},
+});
