@@ -1,0 +1,33 @@
+import {type Database, Q} from '@nozbe/watermelondb';
+import {field} from '@nozbe/watermelondb/decorators';
+import type {Product} from '@tailspan/core/products/product';
+import type {ApiFailure} from '../../api/apiError';
+import {defineDocumentTable, DocumentModel} from '../documentTable';
+
+export interface LocalProduct extends Product {
+  /** Present when the server refused the last registration or removal. */
+  refusal?: ApiFailure & {action: 'register' | 'remove'};
+}
+
+class ProductModel extends DocumentModel {
+  static table = 'products';
+
+  @field('registered_at') registeredAt!: number;
+}
+
+export const productTable = defineDocumentTable<LocalProduct, ProductModel>({
+  modelClass: ProductModel,
+  getId: ({id}) => id,
+  columns: [{name: 'registered_at', type: 'number'}],
+  setColumns: (model, {registeredAt}) => {
+    model.registeredAt = Date.parse(registeredAt);
+  },
+});
+
+const NEWEST_FIRST = Q.sortBy('registered_at', Q.desc);
+
+export const fetchProducts = (database: Database) =>
+  productTable.query(database, NEWEST_FIRST);
+
+export const observeProducts = (database: Database) =>
+  productTable.observe(database, NEWEST_FIRST);

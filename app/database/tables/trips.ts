@@ -1,0 +1,3 @@
+import type {TableDefinition} from '../tableDefinition';
+
+export const tripTables: TableDefinition[] = [];

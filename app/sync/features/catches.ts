@@ -1,0 +1,18 @@
+import {applyCatchChanges} from '../catches/applyCatchChanges';
+import {deleteCatchOperation} from '../catches/deleteCatch';
+import {downscalePhotoOperation} from '../catches/downscalePhoto';
+import {editCatchOperation} from '../catches/editCatch';
+import {automaticWeatherOperation} from '../catches/lookUpWeather';
+import {uploadCatchOperation} from '../catches/uploadCatch';
+import type {SyncFeature} from '../syncFeature';
+
+export const catchesFeature: SyncFeature = {
+  operations: [
+    downscalePhotoOperation,
+    uploadCatchOperation,
+    editCatchOperation,
+    automaticWeatherOperation,
+    deleteCatchOperation,
+  ],
+  changeAppliers: {catch: applyCatchChanges},
+};

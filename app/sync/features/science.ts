@@ -1,0 +1,3 @@
+import type {SyncFeature} from '../syncFeature';
+
+export const scienceFeature: SyncFeature = {};

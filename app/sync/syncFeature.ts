@@ -1,0 +1,31 @@
+import type {Database} from '@nozbe/watermelondb';
+import type {Catch} from '@tailspan/core/catches/catch';
+import type {Batch} from '../database/writeBatch';
+import type {AccountResources} from '../session/accountContext';
+import type {OutboxOperation} from './outbox';
+
+/** The downloaded changes of one sync kind. */
+export interface RecordChanges<TRecord> {
+  records: TRecord[];
+  deletedIds: string[];
+}
+
+/** Must be idempotent: a page is applied again if the app stops before the cursor is stored. */
+export type ChangeApplier<TRecord> = (
+  batch: Batch,
+  changes: RecordChanges<TRecord>,
+  resources: AccountResources,
+) => Promise<void>;
+
+/** What one feature adds to the sync engine. */
+export interface SyncFeature {
+  operations?: OutboxOperation<unknown>[];
+  /** By sync kind. Each applier declares its own record type. */
+  changeAppliers?: Record<string, ChangeApplier<never>>;
+  /** Runs each time a record of a catch arrives from the server, repeats included. */
+  afterCatchSynced?(batch: Batch, serverCatch: Catch): Promise<void>;
+  /** Runs on a local deletion, and again when the server reports it. */
+  afterCatchesDeleted?(batch: Batch, catchIds: string[]): Promise<void>;
+  /** Resolves to the trip that a catch captured now belongs to. */
+  findActiveTripId?(database: Database): Promise<string | null>;
+}
