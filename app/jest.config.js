@@ -10,6 +10,7 @@ const UNTRANSPILED_PACKAGES = [
   'immer',
   'react-redux',
   '@reduxjs',
+  'uuid',
 ];
 
 module.exports = {

@@ -5,7 +5,7 @@ export type CameraMode = 'photo' | 'video';
 
 /** Captures resolve to temporary URIs. Pass one to `Files.importFile` to keep it. */
 export interface CameraHandle {
-  /** Takes a full-resolution JPEG. */
+  /** Takes a JPEG. */
   takePhoto(): Promise<string>;
   /** Records a silent MP4. Resolves after `stopRecording` or at the duration limit. */
   recordVideo(): Promise<string>;

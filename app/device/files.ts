@@ -23,3 +23,6 @@ export interface Files {
   deletePath(name: string): Promise<void>;
   getFreeBytes(): Promise<number>;
 }
+
+export const getBaseName = (name: string) =>
+  name.slice(name.lastIndexOf('/') + 1);
