@@ -1,0 +1,3 @@
+<resources>
+    <color name="brand">#00695F</color>
+</resources>
