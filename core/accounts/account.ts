@@ -1,7 +1,5 @@
 import {type InferType, object, string} from 'yup';
-
-export const UNIT_SYSTEMS = ['imperial', 'metric'] as const;
-export type UnitSystem = (typeof UNIT_SYSTEMS)[number];
+import {UNIT_SYSTEMS, type UnitSystem} from '../units/unitSystem';
 
 export const MAX_DISPLAY_NAME_LENGTH = 40;
 

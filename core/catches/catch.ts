@@ -14,6 +14,8 @@ export type CatchErrorCode =
   | 'catch_deleted'
   /** 400: the multipart body has no `media` file. */
   | 'media_missing'
+  /** 403: a signed URL that has expired or been altered. */
+  | 'media_url_invalid'
   /** 413: over the limit of bytes or pixels. */
   | 'media_too_large'
   /** 415: a recognized format that is not accepted, such as HEIC. */

@@ -20,6 +20,7 @@ export interface Product {
 
 const serialSchema = string()
   .trim()
+  .transform(value => parseSerial(value ?? '')?.serial ?? value)
   .required('required')
   .test('serial', 'invalid_serial', value => !value || !!parseSerial(value));
 

@@ -1,0 +1,31 @@
+import {readdir} from 'node:fs/promises';
+import path from 'node:path';
+import {queryDatabase} from './database';
+import type {DevServices} from './devServices';
+import {waitUntil} from './waitUntil';
+
+/** Returns the path of every file below the directory. */
+export const listFiles = async (directory: string): Promise<string[]> => {
+  const entries = await readdir(directory, {
+    recursive: true,
+    withFileTypes: true,
+  });
+  return entries
+    .filter(entry => entry.isFile())
+    .map(entry => path.join(entry.parentPath, entry.name))
+    .sort();
+};
+
+/** Resolves once no job is running or due. */
+export const waitForJobs = async (
+  {databaseUrl}: Pick<DevServices, 'databaseUrl'>,
+  timeoutMs?: number,
+): Promise<void> => {
+  await waitUntil(async () => {
+    const dueJobs = await queryDatabase(
+      databaseUrl,
+      'SELECT 1 FROM graphile_worker.jobs WHERE run_at <= now() LIMIT 1',
+    );
+    return dueJobs.length === 0;
+  }, timeoutMs);
+};

@@ -1,0 +1,65 @@
+import {randomUUID} from 'node:crypto';
+import type {Account} from '@tailspan/core/accounts/account';
+import type {UnitSystem} from '@tailspan/core/units/unitSystem';
+import type {EntityManager} from 'typeorm';
+import {NotFoundApiException} from '../http/api.exception';
+import {recordChange} from '../sync/changeLog';
+import {UserEntity} from './user.entity';
+import {UserEmailEntity} from './userEmail.entity';
+
+export const recordAccountChange = (
+  manager: EntityManager,
+  userId: string,
+): Promise<void> => recordChange(manager, userId, 'account', userId);
+
+/** Serializes the transactions that would give this email an owner. */
+export const lockEmail = async (
+  manager: EntityManager,
+  email: string,
+): Promise<void> => {
+  await manager.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    email,
+  ]);
+};
+
+export const findEmailOwnerId = async (
+  manager: EntityManager,
+  email: string,
+): Promise<string | null> =>
+  (await manager.findOneBy(UserEmailEntity, {email}))?.userId ?? null;
+
+/** Returns the new user's id. */
+export const createAccount = async (
+  manager: EntityManager,
+  email: string,
+  units: UnitSystem,
+): Promise<string> => {
+  const userId = randomUUID();
+  const createdAt = new Date();
+  await manager.insert(UserEntity, {id: userId, units, createdAt});
+  await manager.insert(UserEmailEntity, {email, userId, createdAt});
+  await recordAccountChange(manager, userId);
+  return userId;
+};
+
+export const getAccount = async (
+  manager: EntityManager,
+  userId: string,
+): Promise<Account> => {
+  const user = await manager.findOneBy(UserEntity, {id: userId});
+  if (!user) {
+    throw new NotFoundApiException();
+  }
+  const emailRows = await manager.find(UserEmailEntity, {
+    where: {userId},
+    order: {createdAt: 'ASC'},
+  });
+  return {
+    id: user.id,
+    displayName: user.displayName,
+    emails: emailRows.map(row => row.email),
+    phone: user.phone,
+    units: user.units,
+    createdAt: user.createdAt.toISOString(),
+  };
+};

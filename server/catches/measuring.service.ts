@@ -1,0 +1,159 @@
+import {createWriteStream} from 'node:fs';
+import {pipeline} from 'node:stream/promises';
+import {Inject, Injectable, type OnModuleInit} from '@nestjs/common';
+import {
+  getFailedFields,
+  getMeasuredFields,
+} from '@tailspan/core/catches/catchRules';
+import {DataSource, type EntityManager} from 'typeorm';
+import {enqueueJob} from '../jobs/jobQueue';
+import {JobRunnerService} from '../jobs/jobRunner.service';
+import {MediaStore} from '../media/mediaStore';
+import {TemporaryFilesService} from '../media/temporaryFiles.service';
+import {findGirthRatios} from '../species/speciesQueries';
+import {lockUser} from '../sync/changeLog';
+import type {
+  Measurement,
+  MeasurementImages,
+  Measurer,
+  MeasureResult,
+} from '../vision/measurer';
+import {CatchEntity} from './catch.entity';
+import {updateCatch} from './catchQueries';
+import {MediaRemovalService} from './mediaRemoval.service';
+
+/** The injection token of the Measurer, which the entry point supplies. */
+export const MEASURER = Symbol('MEASURER');
+
+export const MEASURE_JOB = 'measure_catch';
+
+/** With the queue's backoff this spans about 22 hours, in which an operator can repair a fault. */
+export const MAX_MEASURING_ATTEMPTS = 12;
+
+const LOWEST_PRIORITY = 1000;
+
+interface MeasurePayload {
+  mediaId: string;
+}
+
+@Injectable()
+export class MeasuringService implements OnModuleInit {
+  constructor(
+    @Inject(MEASURER) private readonly measurer: Measurer,
+    private readonly dataSource: DataSource,
+    private readonly store: MediaStore,
+    private readonly temporaryFiles: TemporaryFilesService,
+    private readonly mediaRemoval: MediaRemovalService,
+    private readonly jobRunner: JobRunnerService,
+  ) {}
+
+  onModuleInit(): void {
+    this.jobRunner.registerHandler<MeasurePayload>(
+      MEASURE_JOB,
+      ({mediaId}, attemptNumber) => this.measureCatch(mediaId, attemptNumber),
+      'measuring',
+    );
+  }
+
+  /** The priority is the angler's backlog, so one angler's hundredth upload waits behind another's first. */
+  async scheduleMeasurement(
+    manager: EntityManager,
+    userId: string,
+    mediaId: string,
+  ): Promise<void> {
+    const backlogCount = await manager.countBy(CatchEntity, {
+      userId,
+      status: 'measuring',
+    });
+    await enqueueJob(manager, MEASURE_JOB, {mediaId} satisfies MeasurePayload, {
+      priority: Math.min(backlogCount, LOWEST_PRIORITY),
+    });
+  }
+
+  private async measureCatch(
+    mediaId: string,
+    attemptNumber: number,
+  ): Promise<void> {
+    const row = await this.findUnmeasuredCatch(
+      this.dataSource.manager,
+      mediaId,
+    );
+    if (row) {
+      const result: MeasureResult =
+        attemptNumber > MAX_MEASURING_ATTEMPTS
+          ? {status: 'failed', failReason: 'unreadable_media'}
+          : await this.measureOriginal(mediaId, row);
+      if (result.status === 'measured') {
+        await this.storeImages(mediaId, result.images);
+      }
+      await this.commitResult(row.userId, mediaId, result);
+    }
+    // Covers a failure, and images written after the catch was deleted.
+    await this.mediaRemoval.removeUnreferencedMedia(mediaId);
+  }
+
+  private findUnmeasuredCatch(
+    manager: EntityManager,
+    mediaId: string,
+  ): Promise<CatchEntity | null> {
+    return manager.findOneBy(CatchEntity, {mediaId, status: 'measuring'});
+  }
+
+  private measureOriginal(
+    mediaId: string,
+    {markerModel, markerSizeMm}: CatchEntity,
+  ): Promise<MeasureResult> {
+    return this.temporaryFiles.runWithTemporaryPath(async filePath => {
+      await pipeline(
+        await this.store.openReadStream({mediaId, variant: 'original'}),
+        createWriteStream(filePath),
+      );
+      return this.measurer.measure({filePath, markerModel, markerSizeMm});
+    });
+  }
+
+  private async storeImages(
+    mediaId: string,
+    images: MeasurementImages,
+  ): Promise<void> {
+    await Promise.all(
+      (['picture', 'overlay', 'thumbnail'] as const).map(variant =>
+        this.store.writeBytes({mediaId, variant}, images[variant]),
+      ),
+    );
+  }
+
+  /** Reads the row again under the lock: it may have been edited, deleted, or measured by another run. */
+  private commitResult(
+    userId: string,
+    mediaId: string,
+    result: MeasureResult,
+  ): Promise<void> {
+    return this.dataSource.transaction(async manager => {
+      await lockUser(manager, userId);
+      const row = await this.findUnmeasuredCatch(manager, mediaId);
+      if (row) {
+        const fields =
+          result.status === 'measured'
+            ? await this.getMeasuredColumns(manager, row, result)
+            : {...getFailedFields(result.failReason), mediaId: null};
+        await updateCatch(manager, row, fields);
+      }
+    });
+  }
+
+  private async getMeasuredColumns(
+    manager: EntityManager,
+    row: CatchEntity,
+    measurement: Measurement,
+  ): Promise<Partial<CatchEntity>> {
+    const girthRatios = await findGirthRatios(
+      manager,
+      measurement.species.map(({code}) => code).concat(row.speciesCode ?? []),
+    );
+    return {
+      ...getMeasuredFields(row, measurement, code => girthRatios.get(code)),
+      fingerprint: measurement.fingerprint,
+    };
+  }
+}

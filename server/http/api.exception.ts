@@ -1,0 +1,28 @@
+import type {ApiErrorBody} from '@tailspan/core/api/errors';
+
+/** A refusal whose status, code and message reach the client as an ApiErrorBody. */
+export class ApiException<TCode extends string = string> extends Error {
+  constructor(
+    readonly statusCode: number,
+    readonly code: TCode,
+    message: string,
+    readonly headers: Record<string, string> = {},
+  ) {
+    super(message);
+  }
+
+  toBody(): ApiErrorBody<TCode> {
+    return {
+      statusCode: this.statusCode,
+      code: this.code,
+      message: this.message,
+    };
+  }
+}
+
+/** Also the answer for another angler's record, so that an id reveals nothing. */
+export class NotFoundApiException extends ApiException<'not_found'> {
+  constructor() {
+    super(404, 'not_found', 'Not found');
+  }
+}

@@ -1,0 +1,37 @@
+import type {EntityManager} from 'typeorm';
+
+export interface JobOptions {
+  /** A waiting job with the same key is replaced. */
+  key?: string;
+  /** Lower runs first; the default is 0. */
+  priority?: number;
+  delayMs?: number;
+}
+
+/** Adds a job in the manager's transaction, so that it runs only if that commits. */
+export const enqueueJob = async (
+  manager: EntityManager,
+  name: string,
+  payload: object,
+  {key, priority = 0, delayMs = 0}: JobOptions = {},
+): Promise<void> => {
+  await manager.query(
+    `SELECT 1 FROM graphile_worker.add_job(
+       $1, $2::json, job_key => $3, priority => $4,
+       run_at => now() + $5 * interval '1 millisecond'
+     )`,
+    [name, JSON.stringify(payload), key ?? null, priority, delayMs],
+  );
+};
+
+/** Removes the job with this key. Returns false if it has already started or finished. */
+export const cancelJob = async (
+  manager: EntityManager,
+  key: string,
+): Promise<boolean> => {
+  const [job] = await manager.query<Array<{attempts: number | null}>>(
+    'SELECT attempts FROM graphile_worker.remove_job($1)',
+    [key],
+  );
+  return job?.attempts === 0;
+};

@@ -1,0 +1,130 @@
+import {
+  type BeforeApplicationShutdown,
+  Inject,
+  Injectable,
+  Logger,
+  type OnApplicationBootstrap,
+} from '@nestjs/common';
+import {run, type Runner, type Task, type TaskList} from 'graphile-worker';
+import {Pool} from 'pg';
+import {CONNECT_TIMEOUT_MS} from '../database/dataSource';
+import {describeError} from '../logging/describeError';
+import {SETTINGS, type Settings} from '../settings/settings';
+import {JobLeasesService} from './jobLeases.service';
+import {jobQueueLogger} from './jobQueueLogger';
+
+const BACKGROUND_CONCURRENCY = 4;
+const POLL_INTERVAL_MS = 1000;
+// One connection listens for each worker pool, and two fetch and complete jobs.
+const CONNECTION_COUNT = 4;
+
+/** Measuring has its own workers, so that no other job can delay it. */
+export type WorkerPoolName = 'measuring' | 'background';
+
+/** Must be idempotent: a job runs again if it throws or its process dies. */
+export type JobHandler<TPayload> = (
+  payload: TPayload,
+  attemptNumber: number,
+) => Promise<void>;
+
+@Injectable()
+export class JobRunnerService
+  implements OnApplicationBootstrap, BeforeApplicationShutdown
+{
+  private readonly logger = new Logger(JobRunnerService.name);
+  private readonly taskLists: Record<WorkerPoolName, TaskList> = {
+    measuring: {},
+    background: {},
+  };
+  private readonly runners: Runner[] = [];
+  private connectionPool?: Pool;
+  private hasRunnerExited = false;
+
+  constructor(
+    @Inject(SETTINGS) private readonly settings: Settings,
+    private readonly leases: JobLeasesService,
+  ) {}
+
+  /** Call from onModuleInit. */
+  registerHandler<TPayload>(
+    name: string,
+    handleJob: JobHandler<TPayload>,
+    workerPoolName: WorkerPoolName = 'background',
+  ): void {
+    this.taskLists[workerPoolName][name] = this.createTask(handleJob);
+  }
+
+  isHealthy(): boolean {
+    return !this.hasRunnerExited;
+  }
+
+  async onApplicationBootstrap(): Promise<void> {
+    if (this.settings.ROLE === 'api') {
+      return;
+    }
+    this.connectionPool = this.createConnectionPool();
+    await this.startRunner('measuring', this.settings.MEASURING_WORKER_COUNT);
+    await this.startRunner('background', BACKGROUND_CONCURRENCY);
+    this.leases.start();
+  }
+
+  async beforeApplicationShutdown(): Promise<void> {
+    await Promise.allSettled(this.runners.map(runner => runner.stop()));
+    await this.leases.stop();
+    await this.connectionPool?.end();
+  }
+
+  private createTask<TPayload>(handleJob: JobHandler<TPayload>): Task {
+    return async (payload, {job}) => {
+      try {
+        await this.leases.runWithLease(job.id, () =>
+          handleJob(payload as TPayload, job.attempts),
+        );
+      } catch (error) {
+        const description = describeError(error);
+        this.logger.error({
+          msg: `Job ${job.task_identifier} failed`,
+          error: description,
+        });
+        // graphile-worker logs and stores the message, so it gets none of the original.
+        throw new Error(description.code ?? description.type);
+      }
+    };
+  }
+
+  private createConnectionPool(): Pool {
+    const logError = (error: Error) =>
+      this.logger.warn({msg: 'Connection lost', error: describeError(error)});
+    return new Pool({
+      connectionString: this.settings.DATABASE_URL,
+      max: CONNECTION_COUNT,
+      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+      keepAlive: true,
+      application_name: 'tailspan-jobs',
+    })
+      .on('error', logError)
+      .on('connect', client => client.on('error', logError));
+  }
+
+  private async startRunner(
+    workerPoolName: WorkerPoolName,
+    concurrency: number,
+  ): Promise<void> {
+    const runner = await run({
+      pgPool: this.connectionPool,
+      taskList: this.taskLists[workerPoolName],
+      concurrency,
+      pollInterval: POLL_INTERVAL_MS,
+      parsedCronItems: [],
+      noHandleSignals: true,
+      logger: jobQueueLogger,
+      // Only batched completions are retried; otherwise a lost connection is an unhandled rejection.
+      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
+    });
+    const markExited = () => {
+      this.hasRunnerExited = true;
+    };
+    runner.promise.then(markExited, markExited);
+    this.runners.push(runner);
+  }
+}

@@ -1,0 +1,4 @@
+import {createMeasurer} from './createMeasurer';
+import {runServerProcess} from './runServerProcess';
+
+runServerProcess(createMeasurer);
