@@ -1,0 +1,55 @@
+import {accountEditSchema} from '@tailspan/core/accounts/account';
+import {parseInput} from '@tailspan/core/api/parseInput';
+import {
+  emailLinkRequestSchema,
+  verifyRequestSchema,
+} from '@tailspan/core/auth/auth';
+import {createEmailLinks} from '../emailLinks';
+import {getSessionToken, type RegisterRoutes} from '../fakeStore';
+
+export const registerAuthRoutes: RegisterRoutes = (router, store) => {
+  const signInLinks = createEmailLinks(store, 'sign-in');
+
+  router.post('/auth/email-link', (request, response) => {
+    signInLinks.sendLink(
+      parseInput(emailLinkRequestSchema, request.body).email,
+    );
+    response.status(204).end();
+  });
+
+  router.post('/auth/verify', (request, response) => {
+    const {token, units} = parseInput(verifyRequestSchema, request.body);
+    const email = signInLinks.redeemLink(token);
+    const existingAccount = [...store.accounts.values()].find(({emails}) =>
+      emails.includes(email),
+    );
+    const account = existingAccount ?? store.createAccount(email, units);
+    response.json(store.createSession(account, !existingAccount));
+  });
+
+  router.delete('/auth/session', (request, response) => {
+    store.authenticate(request);
+    store.accountIdsBySessionToken.delete(getSessionToken(request));
+    response.status(204).end();
+  });
+
+  router.delete('/auth/sessions', (request, response) => {
+    const {id} = store.authenticate(request);
+    for (const [sessionToken, accountId] of store.accountIdsBySessionToken) {
+      if (accountId === id) {
+        store.accountIdsBySessionToken.delete(sessionToken);
+      }
+    }
+    response.status(204).end();
+  });
+
+  router.get('/account', (request, response) => {
+    response.json(store.authenticate(request));
+  });
+
+  router.patch('/account', (request, response) => {
+    const account = store.authenticate(request);
+    const edit = parseInput(accountEditSchema, request.body);
+    response.json(store.putAccount({...account, ...edit}));
+  });
+};

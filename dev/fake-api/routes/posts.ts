@@ -1,0 +1,3 @@
+import type {RegisterRoutes} from '../fakeStore';
+
+export const registerPostRoutes: RegisterRoutes = () => {};
