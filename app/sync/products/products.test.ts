@@ -1,0 +1,54 @@
+import {createPhoneFixture} from '../../../dev/headless-phone/phoneFixture';
+import {fetchProducts} from '../../database/tables/products';
+import {registerProduct} from './registerProduct';
+import {removeProduct} from './removeProduct';
+
+const fixture = createPhoneFixture();
+
+const listProducts = (phone = fixture.phone) =>
+  fetchProducts(phone.context.database);
+
+test('a serial typed again, in another case, makes no second product', async () => {
+  const [product] = await listProducts();
+
+  await registerProduct(fixture.phone.context, product.serial.toLowerCase());
+  await fixture.phone.waitUntilIdle();
+
+  expect(await listProducts()).toEqual([product]);
+});
+
+test('a removal reaches a second phone', async () => {
+  const secondPhone = await fixture.startPhone();
+  const [product] = await listProducts(secondPhone);
+  await removeProduct(fixture.phone.context, product.id);
+  await fixture.phone.waitUntilIdle();
+
+  await secondPhone.syncNow();
+
+  expect(await listProducts(secondPhone)).toEqual([]);
+});
+
+test('a download does not revive a product whose removal is unsent', async () => {
+  const {phone, api} = fixture;
+  const [product] = await listProducts();
+  api.store.putRecord(phone.context.accountId, 'product', product.id, product);
+  phone.network.chooseFault = route => route.startsWith('DELETE') && 503;
+
+  await removeProduct(phone.context, product.id);
+  await phone.waitUntilIdle();
+
+  expect(await listProducts()).toEqual([]);
+});
+
+test('a refused removal shows the product again, with the refusal', async () => {
+  const {phone} = fixture;
+  const [product] = await listProducts();
+  phone.network.chooseFault = route => route.startsWith('DELETE') && 400;
+
+  await removeProduct(phone.context, product.id);
+  await phone.waitUntilIdle();
+
+  expect(await listProducts()).toMatchObject([
+    {id: product.id, refusal: {action: 'remove'}},
+  ]);
+});
