@@ -1,9 +1,21 @@
-import {defineMessages} from 'react-intl';
+import {defineMessages} from '../i18n/defineMessages';
 
 export const messages = defineMessages({
   errorTitle: {id: 'components.errorTitle', defaultMessage: 'That didn’t load'},
   removeItem: {id: 'components.removeItem', defaultMessage: 'Remove {name}'},
   clearSearch: {id: 'components.clearSearch', defaultMessage: 'Clear search'},
+  searchSpecies: {
+    id: 'components.searchSpecies',
+    defaultMessage: 'Search species',
+  },
+  noSpeciesTitle: {
+    id: 'components.noSpeciesTitle',
+    defaultMessage: 'No species found',
+  },
+  noSpeciesMessage: {
+    id: 'components.noSpeciesMessage',
+    defaultMessage: 'Try another name, or the scientific one.',
+  },
   zoomIn: {id: 'components.zoomIn', defaultMessage: 'Zoom in'},
   zoomOut: {id: 'components.zoomOut', defaultMessage: 'Zoom out'},
   discardTitle: {

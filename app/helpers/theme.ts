@@ -12,6 +12,7 @@ export const fixedColors = {
   progress: '#FFCB2E',
   verified: '#1B6E35',
   failure: '#B3261E',
+  recording: '#F03A2F',
   accentOnBlack: '#4FD1C1',
 };
 

@@ -1,7 +1,6 @@
 import {useField} from 'formik';
 import {useCallback} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
-import type {ApiError} from '../api/apiError';
 import {DiskFullError} from '../device/files';
 import {errorMessages} from '../i18n/errorMessages';
 
@@ -18,7 +17,7 @@ const findErrorMessage = (error: unknown, featureMessages?: ErrorMessages) => {
     return findMessage('disk_full', featureMessages);
   }
   // Read structurally, because RTK Query and the outbox store errors as plain objects.
-  const {code = '', kind = ''}: Partial<ApiError> = error ?? {};
+  const {code = '', kind = ''}: {code?: string; kind?: string} = error ?? {};
   return (
     findMessage(code, featureMessages) ?? findMessage(kind, featureMessages)
   );
@@ -26,14 +25,16 @@ const findErrorMessage = (error: unknown, featureMessages?: ErrorMessages) => {
 
 /**
  * Returns a function that translates any thrown value by its code, then by its kind.
- * featureMessages take precedence over the shared messages.
+ * featureMessages take precedence over the shared messages; the key `unknown` is the fallback.
  */
 export const useErrorFormat = (featureMessages?: ErrorMessages) => {
   const intl = useIntl();
   return useCallback(
     (error: unknown): string =>
       intl.formatMessage(
-        findErrorMessage(error, featureMessages) ?? errorMessages.unknown,
+        findErrorMessage(error, featureMessages) ??
+          featureMessages?.unknown ??
+          errorMessages.unknown,
       ),
     [intl, featureMessages],
   );

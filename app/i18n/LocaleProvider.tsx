@@ -1,4 +1,3 @@
-import './polyfills';
 import type {PropsWithChildren} from 'react';
 import {IntlProvider} from 'react-intl';
 import {useDevice} from '../device/useDevice';

@@ -1,4 +1,4 @@
-import {defineMessages} from 'react-intl';
+import {defineMessages} from './defineMessages';
 
 export const commonMessages = defineMessages({
   back: {id: 'common.back', defaultMessage: 'Back'},
@@ -14,4 +14,5 @@ export const commonMessages = defineMessages({
   retry: {id: 'common.retry', defaultMessage: 'Try again'},
   save: {id: 'common.save', defaultMessage: 'Save'},
   share: {id: 'common.share', defaultMessage: 'Share'},
+  unknownSpecies: {id: 'common.unknownSpecies', defaultMessage: 'Unknown'},
 });

@@ -1,4 +1,4 @@
-import {defineMessages} from 'react-intl';
+import {defineMessages} from './defineMessages';
 
 /** Keyed by API error code or validation code. Features pass their own to useErrorFormat. */
 export const errorMessages = defineMessages({

@@ -1,4 +1,4 @@
-import {defineMessages} from 'react-intl';
+import {defineMessages} from './defineMessages';
 
 // Unit labels are messages because Hermes does not reliably support NumberFormat's unit style.
 export const unitMessages = defineMessages({

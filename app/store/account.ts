@@ -1,52 +1,44 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 interface AccountState {
-  /** The account that the persisted filters and activeProductId belong to. */
+  /** The account that this slice and the Journal filter belong to. */
   accountId: string | null;
   activeProductId: string | null;
-  /** A new account that has neither registered a marker nor skipped that step. */
-  onboardingAccountId: string | null;
+  hasFinishedOnboarding: boolean;
 }
 
 const initialState: AccountState = {
   accountId: null,
   activeProductId: null,
-  onboardingAccountId: null,
+  hasFinishedOnboarding: false,
 };
 
 export const accountSlice = createSlice({
   name: 'account',
   initialState,
   reducers: {
-    switchAccount: (state, action: PayloadAction<string | null>) => {
-      state.accountId = action.payload;
-      state.activeProductId = null;
-    },
+    switchAccount: (_state, action: PayloadAction<string | null>) => ({
+      ...initialState,
+      accountId: action.payload,
+    }),
     setActiveProductId: (state, action: PayloadAction<string | null>) => {
       state.activeProductId = action.payload;
     },
-    startOnboarding: (state, action: PayloadAction<string>) => {
-      state.onboardingAccountId = action.payload;
-    },
     finishOnboarding: state => {
-      state.onboardingAccountId = null;
+      state.hasFinishedOnboarding = true;
     },
   },
   selectors: {
     selectAccountId: state => state.accountId,
     selectActiveProductId: state => state.activeProductId,
-    selectOnboardingAccountId: state => state.onboardingAccountId,
+    selectHasFinishedOnboarding: state => state.hasFinishedOnboarding,
   },
 });
 
-export const {
-  switchAccount,
-  setActiveProductId,
-  startOnboarding,
-  finishOnboarding,
-} = accountSlice.actions;
+export const {switchAccount, setActiveProductId, finishOnboarding} =
+  accountSlice.actions;
 export const {
   selectAccountId,
   selectActiveProductId,
-  selectOnboardingAccountId,
+  selectHasFinishedOnboarding,
 } = accountSlice.selectors;

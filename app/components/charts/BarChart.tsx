@@ -6,14 +6,20 @@ import {CHART_HEIGHT, useChartTheme} from './useChartTheme';
 
 const GRID_INTERVAL_COUNT = 4;
 
+export type Bar = {label: string; count: number};
+
 interface BarChartProps {
   /** Labels must be unique. */
-  bars: {label: string; count: number}[];
-  /** A summary of the data for screen readers. */
-  accessibilityLabel: string;
+  bars: Bar[];
 }
 
-export const BarChart = ({bars, accessibilityLabel}: BarChartProps) => {
+const describeBars = (bars: Bar[]) =>
+  bars
+    .filter(bar => bar.count > 0)
+    .map(bar => `${bar.label}: ${bar.count}`)
+    .join(', ');
+
+export const BarChart = ({bars}: BarChartProps) => {
   const intl = useIntl();
   const theme = useChartTheme();
   const {width, onLayout} = useLayoutSize();
@@ -26,7 +32,7 @@ export const BarChart = ({bars, accessibilityLabel}: BarChartProps) => {
     <View onLayout={onLayout} style={{height: CHART_HEIGHT}}>
       {width > 0 && (
         <BaseBarChart
-          accessibilityLabel={accessibilityLabel}
+          accessibilityLabel={describeBars(bars)}
           data={bars}
           xKey="label"
           yKey="count"

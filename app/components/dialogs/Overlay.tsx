@@ -8,6 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {fixedColors} from '../../helpers/theme';
+import {ToastOutlet} from './ToastProvider';
 
 const styles = StyleSheet.create({
   backdrop: {flex: 1, backgroundColor: fixedColors.scrim},
@@ -42,6 +43,8 @@ export const Overlay = ({
         style={StyleSheet.absoluteFill}
       />
       {children}
+      {/* A modal is a separate window, which covers the app's own outlet. */}
+      <ToastOutlet />
     </KeyboardAvoidingView>
   </Modal>
 );

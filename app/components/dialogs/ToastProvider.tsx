@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useContext,
   useEffect,
   useState,
   type PropsWithChildren,
@@ -13,24 +14,39 @@ import {Banner} from '../Banner';
 type ToastTone = 'success' | 'error';
 type ShowToast = (message: string, tone?: ToastTone) => void;
 
+interface Toast {
+  message: string;
+  tone: ToastTone;
+}
+
 const DURATION_MS: Record<ToastTone, number> = {success: 3000, error: 7000};
-const TOP_BAR_CLEARANCE = 64;
+const TOP_BAR_CLEARANCE = 72;
 
 const styles = StyleSheet.create({
   toast: {position: 'absolute', left: 8, right: 8, pointerEvents: 'none'},
 });
 
-const ToastContext = createContext<ShowToast | null>(null);
+const ShowToastContext = createContext<ShowToast | null>(null);
+const CurrentToastContext = createContext<Toast | null>(null);
 
 export const useToast = (): ShowToast =>
-  useRequiredContext(ToastContext, 'ToastProvider');
+  useRequiredContext(ShowToastContext, 'ToastProvider');
 
-/** Shows one toast at a time below the top bar, where the keyboard cannot cover it. */
-export const ToastProvider = ({children}: PropsWithChildren) => {
+/** Draws the current toast below the top bar, where the keyboard cannot cover it. */
+export const ToastOutlet = () => {
   const insets = useSafeAreaInsets();
-  const [toast, setToast] = useState<{message: string; tone: ToastTone} | null>(
-    null,
+  const toast = useContext(CurrentToastContext);
+  return (
+    toast && (
+      <View style={[styles.toast, {top: insets.top + TOP_BAR_CLEARANCE}]}>
+        <Banner {...toast} />
+      </View>
+    )
   );
+};
+
+export const ToastProvider = ({children}: PropsWithChildren) => {
+  const [toast, setToast] = useState<Toast | null>(null);
 
   const showToast = useCallback<ShowToast>((message, tone = 'success') => {
     setToast({message, tone});
@@ -46,13 +62,11 @@ export const ToastProvider = ({children}: PropsWithChildren) => {
   }, [toast]);
 
   return (
-    <ToastContext value={showToast}>
-      {children}
-      {toast && (
-        <View style={[styles.toast, {top: insets.top + TOP_BAR_CLEARANCE}]}>
-          <Banner {...toast} />
-        </View>
-      )}
-    </ToastContext>
+    <ShowToastContext value={showToast}>
+      <CurrentToastContext value={toast}>
+        {children}
+        <ToastOutlet />
+      </CurrentToastContext>
+    </ShowToastContext>
   );
 };

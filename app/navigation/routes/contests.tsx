@@ -1,0 +1,5 @@
+import type {StackRoute} from '../stackRoute';
+
+export type ContestsParamList = {};
+
+export const contestsRoutes: StackRoute<ContestsParamList>[] = [];

@@ -1,0 +1,5 @@
+import type {StackRoute} from '../stackRoute';
+
+export type ScienceParamList = {};
+
+export const scienceRoutes: StackRoute<ScienceParamList>[] = [];

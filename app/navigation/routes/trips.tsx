@@ -1,0 +1,5 @@
+import type {StackRoute} from '../stackRoute';
+
+export type TripsParamList = {};
+
+export const tripsRoutes: StackRoute<TripsParamList>[] = [];
