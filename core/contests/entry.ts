@@ -15,6 +15,7 @@ export interface Entry {
   id: string;
   contestId: string;
   catchId: string;
+  speciesCode: string | null;
   /** Whole millimetres, or percent to one decimal place. */
   score: number;
   submittedAt: string;
@@ -28,6 +29,7 @@ export interface SharedEntry {
   /** Null for "Unknown". */
   speciesName: string | null;
   lengthMm: number;
+  girthMm: number;
   recordLengthMm: number | null;
   recordLengthSource: string | null;
   score: number;
@@ -40,13 +42,13 @@ export interface EntryEvidence extends SharedEntry {
   anglerId: string;
   displayName: string;
   capturedAt: string;
+  suggestedSpeciesCodes: string[];
+  /** The phone's clock minus the server's, at upload. */
+  clockOffsetMs: number;
 }
 
 export interface FlaggedEntry extends EntryEvidence {
   flags: EntryFlag[];
-  suggestedSpeciesCodes: string[];
-  /** The phone's clock minus the server's, at upload. */
-  clockOffsetMs: number;
   /** The most similar other entry; null if there is none or it was withdrawn. */
   lookAlike: EntryEvidence | null;
 }

@@ -25,6 +25,11 @@ const INELIGIBILITY_ERRORS: Record<IneligibilityReason, ContestError> = {
 /** The status and message of every error code of the contest routes. */
 export const CONTEST_ERRORS = {
   ...INELIGIBILITY_ERRORS,
+  id_conflict: createConflict('Another contest has this id'),
+  species_not_found: {
+    statusCode: 422,
+    message: 'speciesCodes has a code that is not in the species table',
+  },
   contest_not_found: {statusCode: 404, message: 'Contest not found'},
   invite_code_unknown: {statusCode: 404, message: 'No contest has inviteCode'},
   membership_required: {statusCode: 403, message: 'Join the contest first'},

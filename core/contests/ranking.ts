@@ -52,3 +52,22 @@ export const calculateStanding = (
 export const rankStandings = <TStanding extends Standing>(
   standings: TStanding[],
 ): TStanding[] => [...standings].sort(compareStandings);
+
+/** Ranks a whole contest from its entries; rejected entries must be left out. */
+export const rankEntries = <TEntry extends ScoredEntry & {anglerId: string}>(
+  entries: TEntry[],
+  maxCounted: number,
+): Array<Standing & {countedEntries: TEntry[]}> => {
+  const entriesByAngler = new Map<string, TEntry[]>();
+  for (const entry of entries) {
+    const anglerEntries = entriesByAngler.get(entry.anglerId) ?? [];
+    anglerEntries.push(entry);
+    entriesByAngler.set(entry.anglerId, anglerEntries);
+  }
+  return rankStandings(
+    [...entriesByAngler].map(([anglerId, anglerEntries]) => {
+      const countedEntries = selectCountedEntries(anglerEntries, maxCounted);
+      return {...calculateStanding(anglerId, countedEntries), countedEntries};
+    }),
+  );
+};
