@@ -1,0 +1,68 @@
+import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {createPortal} from 'react-dom';
+import {View} from 'react-native';
+import {MAX_VIDEO_DURATION_MS} from '@tailspan/core/measuring/limits';
+import type {CameraViewProps} from '../../../app/device/camera';
+import {CameraSourcePicker} from '../CameraSourcePicker';
+import {createTemporaryFile} from './disk';
+import {useCameraFeed} from './useCameraFeed';
+
+export const BrowserCameraView = ({
+  ref,
+  isActive,
+  style,
+  onReady,
+  onError,
+}: CameraViewProps) => {
+  const feed = useCameraFeed(isActive, onError);
+  const viewfinder = useRef<HTMLDivElement>(null);
+  const endRecording = useRef<() => void>(null);
+  const reportReady = useEffectEvent(() => onReady?.());
+
+  useEffect(() => {
+    if (!feed) {
+      return;
+    }
+    viewfinder.current?.append(feed.element);
+    reportReady();
+    return () => {
+      endRecording.current?.();
+      feed.element.remove();
+    };
+  }, [feed]);
+
+  const requireFeed = () => {
+    if (!feed) {
+      throw new Error('The camera was used before onReady');
+    }
+    return feed;
+  };
+
+  useImperativeHandle(ref, () => ({
+    takePhoto: async () => createTemporaryFile(await requireFeed().takePhoto()),
+    recordVideo: async () => {
+      const recording = requireFeed().startRecording();
+      await new Promise<void>(resolve => {
+        endRecording.current = resolve;
+        setTimeout(resolve, MAX_VIDEO_DURATION_MS);
+      });
+      return createTemporaryFile(await recording.finish());
+    },
+    stopRecording: async () => endRecording.current?.(),
+  }));
+
+  const hasPanel = window !== window.top;
+  return (
+    <View style={style}>
+      <div ref={viewfinder} className="viewfinder" data-testid="viewfinder" />
+      {isActive &&
+        !hasPanel &&
+        createPortal(
+          <div className="floating-camera-picker">
+            <CameraSourcePicker />
+          </div>,
+          document.body,
+        )}
+    </View>
+  );
+};

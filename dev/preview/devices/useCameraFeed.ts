@@ -1,0 +1,42 @@
+import {useEffect, useEffectEvent, useState} from 'react';
+import {openCameraSource} from '../cameraSource';
+import {getPreviewSettings, watchPreviewSetting} from '../previewSettings';
+import {createCameraFeed, type CameraFeed} from './cameraFeed';
+
+/** Returns the feed of the selected source, or null while it loads or is inactive. */
+export const useCameraFeed = (
+  isActive: boolean,
+  onError?: (error: Error) => void,
+): CameraFeed | null => {
+  const [source, setSource] = useState(getPreviewSettings().cameraSource);
+  const [feed, setFeed] = useState<CameraFeed | null>(null);
+  const reportError = useEffectEvent((error: Error) => onError?.(error));
+
+  useEffect(() => watchPreviewSetting('cameraSource', setSource), []);
+
+  useEffect(() => {
+    if (!isActive) {
+      return;
+    }
+    let isCancelled = false;
+    let openFeed: CameraFeed | undefined;
+    openCameraSource(source)
+      .then(createCameraFeed)
+      .then(createdFeed => {
+        if (isCancelled) {
+          createdFeed.close();
+        } else {
+          openFeed = createdFeed;
+          setFeed(createdFeed);
+        }
+      })
+      .catch(error => reportError(error));
+    return () => {
+      isCancelled = true;
+      openFeed?.close();
+      setFeed(null);
+    };
+  }, [isActive, source]);
+
+  return feed;
+};
