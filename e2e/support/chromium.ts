@@ -1,0 +1,23 @@
+import {existsSync} from 'node:fs';
+import path from 'node:path';
+import type {LaunchOptions} from '@playwright/test';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+const findOnPath = () =>
+  (process.env.PATH ?? '')
+    .split(path.delimiter)
+    .flatMap(directory =>
+      EXECUTABLE_NAMES.map(name => path.join(directory, name)),
+    )
+    .find(existsSync);
+
+export const getLaunchOptions = (): LaunchOptions => {
+  const executablePath = process.env.CHROMIUM_PATH ?? findOnPath();
+  if (!executablePath) {
+    throw new Error(
+      'Chromium is not on PATH. Install it or set CHROMIUM_PATH.',
+    );
+  }
+  return {executablePath, args: ['--disable-gpu']};
+};
