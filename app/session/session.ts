@@ -1,6 +1,6 @@
 import type {Database} from '@nozbe/watermelondb';
-import type {UnitSystem} from '@tailspan/core/accounts/account';
 import type {SignInResult} from '@tailspan/core/auth/auth';
+import type {UnitSystem} from '@tailspan/core/units/unitSystem';
 import type {AxiosInstance} from 'axios';
 import pLimit from 'p-limit';
 import {BehaviorSubject} from 'rxjs';

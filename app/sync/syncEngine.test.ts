@@ -1,7 +1,5 @@
-import {
-  createBlankPhoto,
-  createPhoneFixture,
-} from '../../dev/headless-phone/phoneFixture';
+import {createPhoneFixture} from '../../dev/headless-phone/phoneFixture';
+import {createPlainJpeg} from '../../dev/server/testAngler';
 
 const SECOND_MS = 1000;
 const HOUR_MS = 3_600_000;
@@ -176,7 +174,7 @@ describe('with ten queued catches', () => {
     const {phone} = fixture;
     let newCatchId: string | undefined;
     phone.network.beforeResponse = async () => {
-      newCatchId ??= await phone.capture(await createBlankPhoto());
+      newCatchId ??= await phone.capture(await createPlainJpeg());
     };
 
     phone.setOnline(true);

@@ -1,5 +1,16 @@
-import type {MeasuredFish} from '@tailspan/core/catches/catchRules';
-import type {Weather} from '@tailspan/core/catches/weather';
+import {mkdtemp, rm, writeFile} from 'node:fs/promises';
+import os from 'node:os';
+import path from 'node:path';
+import type {Catch, CatchErrorCode} from '@tailspan/core/catches/catch';
+import {
+  isWeatherLookupAutomatic,
+  type Weather,
+} from '@tailspan/core/catches/weather';
+import type {MeasureResult} from '../../server/vision/measurer';
+import {MediaError} from '../../server/vision/media/mediaError';
+import {CannedMeasurer, type CannedResult} from '../server/cannedMeasurer';
+import {FakeApiError} from './fakeApiError';
+import type {FakeSwitches} from './switches';
 
 export const CANNED_WEATHER: Weather = {
   tempC: 17.5,
@@ -8,32 +19,41 @@ export const CANNED_WEATHER: Weather = {
   description: 'partly_cloudy',
 };
 
-/** A 500 mm fish lying across the middle of a picture of the given size. */
-export const createCannedFish = (
-  {width, height}: {width: number; height: number},
-  confidence: number,
-): MeasuredFish => {
-  const getPoint = (x: number, y: number) => ({x: x * width, y: y * height});
-  return {
-    lengthMm: 500,
-    toleranceMm: 10,
-    depthMm: 122,
-    species: [
-      {code: 'largemouth-bass', confidence},
-      {code: 'smallmouth-bass', confidence: (1 - confidence) * 0.6},
-      {code: 'bluegill', confidence: (1 - confidence) * 0.2},
-    ],
-    geometry: {
-      width,
-      height,
-      midline: [getPoint(0.15, 0.5), getPoint(0.85, 0.5)],
-      depthLine: [getPoint(0.45, 0.38), getPoint(0.45, 0.62)],
-      markerOutline: [
-        getPoint(0.47, 0.74),
-        getPoint(0.53, 0.74),
-        getPoint(0.53, 0.82),
-        getPoint(0.47, 0.82),
-      ],
-    },
-  };
+const CANNED_RESULTS: Record<FakeSwitches['measurement'], CannedResult> = {
+  measured: {},
+  low_confidence: {confidence: 0.45},
+  marker_not_found: {failReason: 'marker_not_found'},
+};
+
+export const getAutomaticWeather = (
+  {lat, capturedAt}: Pick<Catch, 'lat' | 'capturedAt'>,
+  syncedAt: string,
+): Weather | null =>
+  lat !== null && isWeatherLookupAutomatic(capturedAt, syncedAt)
+    ? CANNED_WEATHER
+    : null;
+
+/** Uses the measurer that the real server's tests use, so that one upload gets one result from both. */
+export const getCannedMeasurement = async (
+  file: Buffer,
+  {markerModel, markerSizeMm}: Catch,
+  {measurement}: FakeSwitches,
+): Promise<MeasureResult> => {
+  const directory = await mkdtemp(path.join(os.tmpdir(), 'tailspan-fake-'));
+  const filePath = path.join(directory, 'upload');
+  try {
+    await writeFile(filePath, file);
+    const measurer = new CannedMeasurer(CANNED_RESULTS[measurement]);
+    return await measurer.measure({filePath, markerModel, markerSizeMm});
+  } catch (error) {
+    throw error instanceof MediaError
+      ? new FakeApiError<CatchErrorCode>(
+          415,
+          'unsupported_media',
+          error.message,
+        )
+      : error;
+  } finally {
+    await rm(directory, {recursive: true});
+  }
 };

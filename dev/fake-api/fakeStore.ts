@@ -1,10 +1,11 @@
 import {randomUUID} from 'node:crypto';
 import {EventEmitter} from 'node:events';
-import type {Account, UnitSystem} from '@tailspan/core/accounts/account';
+import type {Account} from '@tailspan/core/accounts/account';
 import type {SignInResult} from '@tailspan/core/auth/auth';
 import type {Catch} from '@tailspan/core/catches/catch';
 import type {Product} from '@tailspan/core/products/product';
 import type {Species} from '@tailspan/core/species/species';
+import type {UnitSystem} from '@tailspan/core/units/unitSystem';
 import type {Request, Router} from 'express';
 import {FakeApiError} from './fakeApiError';
 import {FAKE_SPECIES} from './fakeSpecies';
@@ -30,6 +31,7 @@ interface FakeEvents {
   catchDeleted: [accountId: string, catchId: string];
   accountDeleted: [accountId: string];
   switchesChanged: [];
+  messageSent: [message: FakeMessage];
 }
 
 /** The state that routes share. A feature keeps its other state in its own routes. */
@@ -139,6 +141,7 @@ export class FakeStore {
 
   sendMessage(to: string, text: string, link: string | null = null): void {
     this.messages.unshift({id: randomUUID(), to, text, link});
+    this.events.emit('messageSent', this.messages[0]);
   }
 }
 

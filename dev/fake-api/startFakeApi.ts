@@ -1,8 +1,12 @@
-import {once} from 'node:events';
-import type {AddressInfo} from 'node:net';
+import {createServer} from 'node:http';
 import {setTimeout as sleep} from 'node:timers/promises';
 import cors from 'cors';
 import express, {type RequestHandler} from 'express';
+import {
+  closeHttpServer,
+  listenOnLoopback,
+  LOOPBACK_HOST,
+} from '../server/listen';
 import {FakeApiError, sendError} from './fakeApiError';
 import {FakeStore, type RegisterRoutes} from './fakeStore';
 import {registerAccountRoutes} from './routes/accounts';
@@ -66,7 +70,7 @@ export const startFakeApi = async ({
 }: FakeApiOptions = {}): Promise<FakeApi> => {
   const store = new FakeStore(appLinkPrefix);
   const app = express();
-  app.use(cors(), express.json({limit: '10mb'}));
+  app.use(cors(), express.json({limit: '2mb'}));
 
   app.get('/fake/messages', (_, response) => response.json(store.messages));
   app.get('/fake/switches', (_, response) => response.json(store.switches));
@@ -82,14 +86,10 @@ export const startFakeApi = async ({
   });
   app.use(sendError);
 
-  const server = app.listen(port, '127.0.0.1');
-  await once(server, 'listening');
+  const server = createServer(app);
   return {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server, port)}`,
     store,
-    close: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close: () => closeHttpServer(server),
   };
 };

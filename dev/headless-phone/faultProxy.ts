@@ -1,7 +1,11 @@
 import {once} from 'node:events';
 import http from 'node:http';
-import type {AddressInfo} from 'node:net';
 import {buffer} from 'node:stream/consumers';
+import {
+  closeHttpServer,
+  listenOnLoopback,
+  LOOPBACK_HOST,
+} from '../server/listen';
 
 /** A number is a status that is answered without forwarding the request. */
 export type Fault =
@@ -81,17 +85,13 @@ export const startFaultProxy = async (
   );
   // An idle timeout would close kept-alive connections at random moments.
   server.keepAliveTimeout = 0;
-  await once(server.listen(0, '127.0.0.1'), 'listening');
 
   const proxy: FaultProxy = {
-    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
+    url: `http://${LOOPBACK_HOST}:${await listenOnLoopback(server)}`,
     targetUrl,
     requestLog: [],
     isOffline: false,
-    close: async () => {
-      server.close().closeAllConnections();
-      await once(server, 'close');
-    },
+    close: () => closeHttpServer(server),
   };
   return proxy;
 };

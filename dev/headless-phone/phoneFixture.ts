@@ -1,18 +1,13 @@
 import {afterEach, beforeEach} from '@jest/globals';
 import type {Catch} from '@tailspan/core/catches/catch';
 import {generateSerial} from '@tailspan/core/products/serial';
-import sharp from 'sharp';
 import type {Capture} from '../../app/sync/catches/captureCatch';
 import {registerProduct} from '../../app/sync/products/registerProduct';
 import {type FakeApi, startFakeApi} from '../fake-api/startFakeApi';
+import {createPlainJpeg} from '../server/testAngler';
 import {type HeadlessPhone, startHeadlessPhone} from './headlessPhone';
 
 export const ANGLER_EMAIL = 'ann@example.com';
-
-export const createBlankPhoto = (): Promise<Buffer> =>
-  sharp({create: {width: 64, height: 48, channels: 3, background: 'gray'}})
-    .jpeg()
-    .toBuffer();
 
 /** Gives each test of the calling file a fresh in-memory API and a signed-in phone with a marker. */
 export const createPhoneFixture = () => {
@@ -47,7 +42,7 @@ export const createPhoneFixture = () => {
       phone?: HeadlessPhone,
     ): Promise<string> => {
       phone ??= fixture.phone;
-      const catchId = await phone.capture(await createBlankPhoto(), fields);
+      const catchId = await phone.capture(await createPlainJpeg(), fields);
       await phone.waitUntilIdle();
       return catchId;
     },

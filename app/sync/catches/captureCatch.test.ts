@@ -1,7 +1,5 @@
-import {
-  createBlankPhoto,
-  createPhoneFixture,
-} from '../../../dev/headless-phone/phoneFixture';
+import {createPhoneFixture} from '../../../dev/headless-phone/phoneFixture';
+import {createPlainJpeg} from '../../../dev/server/testAngler';
 import {DiskFullError} from '../../device/files';
 import {fetchOutboxItems} from '../outbox';
 import {setCatchLocation} from './editCatch';
@@ -17,7 +15,7 @@ const listBaseNames = () =>
 
 test('a catch survives a kill just after the shutter', async () => {
   const {phone} = fixture;
-  const catchId = await phone.capture(await createBlankPhoto());
+  const catchId = await phone.capture(await createPlainJpeg());
 
   await phone.restart();
   await phone.waitUntilIdle();

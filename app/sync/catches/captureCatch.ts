@@ -14,7 +14,6 @@ import {getMarkerFields} from './catchMarker';
 import {addCatchDeletion} from './deleteCatch';
 import {downscalePhotoOperation} from './downscalePhoto';
 import {addCatchEdit} from './editCatch';
-import {automaticWeatherOperation} from './lookUpWeather';
 import {EMPTY_LOCAL_FIELDS} from './mergeCatch';
 import {uploadCatchOperation} from './uploadCatch';
 
@@ -86,7 +85,6 @@ const attachLateLocation = (
       clock.now() - Date.parse(storedCatch.capturedAt) <= MAX_LOCATION_DELAY_MS
     ) {
       await addCatchEdit(batch, catchId, {lat, lon});
-      await enqueue(batch, automaticWeatherOperation, catchId);
     }
   });
 

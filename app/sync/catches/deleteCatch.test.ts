@@ -1,7 +1,5 @@
-import {
-  createBlankPhoto,
-  createPhoneFixture,
-} from '../../../dev/headless-phone/phoneFixture';
+import {createPhoneFixture} from '../../../dev/headless-phone/phoneFixture';
+import {createPlainJpeg} from '../../../dev/server/testAngler';
 import {catchTable} from '../../database/tables/catches';
 import {fetchOutboxItems} from '../outbox';
 import {deleteCatch} from './deleteCatch';
@@ -48,7 +46,7 @@ test('a catch that only looks unsent is deleted on the server too', async () => 
 test('the response to an upload does not revive a catch deleted meanwhile', async () => {
   const {phone} = fixture;
   phone.network.chooseFault = route => route.startsWith('DELETE') && 503;
-  const catchId = await phone.capture(await createBlankPhoto());
+  const catchId = await phone.capture(await createPlainJpeg());
   phone.network.beforeResponse = () => deleteCatch(phone.context, catchId);
 
   await phone.waitUntilIdle();

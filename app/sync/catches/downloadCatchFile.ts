@@ -41,21 +41,21 @@ export const downloadCatchFile = async (
     const {data} = await client.get<Catch>(`/catches/${catchId}`);
     await downloadMedia(data.media);
   }
+  const wasDeletedMeanwhile = !(await findCatch(database, catchId));
+  if (wasDeletedMeanwhile) {
+    await deleteCatchFiles(resources, catchId);
+  }
 };
 
-/** Names a downloaded file in its catch's row, or deletes it if the catch is gone. */
-export const recordCatchFile = async (
+/** Names a downloaded file in its catch's row. */
+export const recordCatchFile = (
   batch: Batch,
   resources: AccountResources,
   {catchId, kind}: CatchFile,
-): Promise<void> => {
-  const isUpdated = await updateCatch(batch, catchId, {
+) =>
+  updateCatch(batch, catchId, {
     [DOWNLOADS[kind].fileField]: getCatchFileName(resources, catchId, kind),
   });
-  if (!isUpdated) {
-    batch.afterCommit(() => deleteCatchFiles(resources, catchId));
-  }
-};
 
 /** Videos are too large to download unasked. Rejects with an ApiError or DiskFullError. */
 export const downloadCatchVideo = async (

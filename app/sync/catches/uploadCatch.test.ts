@@ -1,8 +1,6 @@
 import {generateSerial} from '@tailspan/core/products/serial';
-import {
-  createBlankPhoto,
-  createPhoneFixture,
-} from '../../../dev/headless-phone/phoneFixture';
+import {createPhoneFixture} from '../../../dev/headless-phone/phoneFixture';
+import {createPlainJpeg} from '../../../dev/server/testAngler';
 import {fetchProducts} from '../../database/tables/products';
 import {registerProduct} from '../products/registerProduct';
 import {removeProduct} from '../products/removeProduct';
@@ -49,7 +47,7 @@ test('an upload that is cut off by a kill resumes at launch', async () => {
   const uploadStarted = new Promise(resolve => {
     phone.network.chooseFault = route => new Promise(() => resolve(route));
   });
-  const catchId = await phone.capture(await createBlankPhoto());
+  const catchId = await phone.capture(await createPlainJpeg());
   expect(await uploadStarted).toBe(UPLOAD);
   phone.network.chooseFault = undefined;
 

@@ -2,7 +2,6 @@ import {applyCatchChanges} from '../catches/applyCatchChanges';
 import {deleteCatchOperation} from '../catches/deleteCatch';
 import {downscalePhotoOperation} from '../catches/downscalePhoto';
 import {editCatchOperation} from '../catches/editCatch';
-import {automaticWeatherOperation} from '../catches/lookUpWeather';
 import {uploadCatchOperation} from '../catches/uploadCatch';
 import type {SyncFeature} from '../syncFeature';
 
@@ -11,7 +10,6 @@ export const catchesFeature: SyncFeature = {
     downscalePhotoOperation,
     uploadCatchOperation,
     editCatchOperation,
-    automaticWeatherOperation,
     deleteCatchOperation,
   ],
   changeAppliers: {catch: applyCatchChanges},

@@ -1,5 +1,4 @@
 import {randomUUID} from 'node:crypto';
-import {readFile} from 'node:fs/promises';
 import {parseInput} from '@tailspan/core/api/parseInput';
 import type {Catch, CatchErrorCode} from '@tailspan/core/catches/catch';
 import {
@@ -13,14 +12,14 @@ import {
   UPLOAD_MEDIA_FIELD,
   UPLOAD_METADATA_FIELD,
 } from '@tailspan/core/catches/catchSchemas';
-import {isWeatherLookupAutomatic} from '@tailspan/core/catches/weather';
 import type {Product} from '@tailspan/core/products/product';
 import type {Request} from 'express';
 import multer from 'multer';
-import sharp from 'sharp';
-import {getSamplePath} from '../../samples/samplePath';
-import {SAMPLES} from '../../samples/samples';
-import {CANNED_WEATHER, createCannedFish} from '../cannedResults';
+import type {
+  MeasureResult,
+  MeasurementImages,
+} from '../../../server/vision/measurer';
+import {getAutomaticWeather, getCannedMeasurement} from '../cannedResults';
 import {findOwnCatch, putCatch} from '../catchRecords';
 import {FakeApiError} from '../fakeApiError';
 import type {FakeStore, RegisterRoutes} from '../fakeStore';
@@ -31,35 +30,11 @@ interface StoredMedia {
   /** Has a random path segment in place of a signature. */
   url: URL;
   original: Express.Multer.File;
-  picture: {data: Buffer; info: {width: number; height: number}};
+  result: MeasureResult;
 }
-
-const readMedia = async (
-  {file, protocol, host}: Request,
-  {id, mediaType}: CatchUpload,
-): Promise<StoredMedia> => {
-  if (!file) {
-    throw new FakeApiError<CatchErrorCode>(400, 'media_missing');
-  }
-  const photo =
-    mediaType === 'photo'
-      ? file.buffer
-      : await readFile(getSamplePath(SAMPLES[0].fileName));
-  const picture = await sharp(photo)
-    .autoOrient()
-    .jpeg()
-    .toBuffer({resolveWithObject: true})
-    .catch(() => {
-      throw new FakeApiError<CatchErrorCode>(415, 'unsupported_media');
-    });
-  const url = new URL(`${protocol}://${host}/media/${id}/${randomUUID()}`);
-  return {url, original: file, picture};
-};
 
 const createMeasuringCatch = (upload: CatchUpload, product: Product): Catch => {
   const {sentAt, lat = null, lon = null, tripId = null, ...fields} = upload;
-  const hasWeather =
-    lat !== null && isWeatherLookupAutomatic(upload.capturedAt, sentAt);
   return {
     ...EMPTY_MEASUREMENT,
     notes: '',
@@ -74,7 +49,7 @@ const createMeasuringCatch = (upload: CatchUpload, product: Product): Catch => {
     status: 'measuring',
     failReason: null,
     speciesEditedByUser: false,
-    weather: hasWeather ? CANNED_WEATHER : null,
+    weather: getAutomaticWeather({...fields, lat}, sentAt),
     media: null,
   };
 };
@@ -82,18 +57,16 @@ const createMeasuringCatch = (upload: CatchUpload, product: Product): Catch => {
 const measureCatch = (
   store: FakeStore,
   record: Catch,
-  {url, picture}: StoredMedia,
+  {url, result}: StoredMedia,
 ): Catch => {
-  const {measurement} = store.switches;
-  if (measurement === 'marker_not_found') {
-    return {...record, ...getFailedFields(measurement)};
+  if (result.status === 'failed') {
+    return {...record, ...getFailedFields(result.failReason)};
   }
-  const confidence = measurement === 'low_confidence' ? 0.45 : 0.93;
   return {
     ...record,
     ...getMeasuredFields(
       record,
-      createCannedFish(picture.info, confidence),
+      result,
       code => store.findSpecies(code)?.girthRatio,
     ),
     media: {
@@ -128,39 +101,64 @@ export const registerCatchUploadRoutes: RegisterRoutes = (router, store) => {
     mediaByCatchId.delete(catchId),
   );
 
-  router.post(
-    '/catches',
-    multer().single(UPLOAD_MEDIA_FIELD),
-    async (request, response) => {
-      const {id: accountId} = store.authenticate(request);
-      const metadata = request.body?.[UPLOAD_METADATA_FIELD];
-      const upload = parseInput(catchUploadSchema.json(), metadata);
-      const media = await readMedia(request, upload);
-      if (!findOwnCatch(store, accountId, upload.id)) {
-        store.assertIdAvailable(accountId, 'catch', upload.id);
-        const product = store.registeredProducts.get(
-          `${accountId}/${upload.productId}`,
-        );
-        if (!product) {
-          throw new FakeApiError<CatchErrorCode>(422, 'product_not_found');
-        }
-        mediaByCatchId.set(upload.id, media);
-        putCatch(store, accountId, createMeasuringCatch(upload, product));
-        measureWaitingCatches();
-      }
-      response.status(201).json(findOwnCatch(store, accountId, upload.id));
-    },
-  );
+  const storeUpload = async (
+    {file, protocol, host}: Request,
+    accountId: string,
+    upload: CatchUpload,
+  ): Promise<void> => {
+    store.assertIdAvailable(accountId, 'catch', upload.id);
+    const product = store.registeredProducts.get(
+      `${accountId}/${upload.productId}`,
+    );
+    if (!file) {
+      throw new FakeApiError<CatchErrorCode>(400, 'media_missing');
+    }
+    if (!product) {
+      throw new FakeApiError<CatchErrorCode>(422, 'product_not_found');
+    }
+    const record = createMeasuringCatch(upload, product);
+    const result = await getCannedMeasurement(
+      file.buffer,
+      record,
+      store.switches,
+    );
+    // A repeat or a deletion may have arrived during the measurement.
+    if (!findOwnCatch(store, accountId, upload.id)) {
+      const url = new URL(
+        `${protocol}://${host}/media/${upload.id}/${randomUUID()}`,
+      );
+      mediaByCatchId.set(upload.id, {url, original: file, result});
+      putCatch(store, accountId, record);
+      measureWaitingCatches();
+    }
+  };
+
+  const parseMultipart = multer().single(UPLOAD_MEDIA_FIELD);
+  router.post('/catches', parseMultipart, async (request, response) => {
+    const account = store.authenticate(request);
+    const metadata = request.body?.[UPLOAD_METADATA_FIELD];
+    const upload = parseInput(catchUploadSchema.json(), metadata);
+    if (!findOwnCatch(store, account.id, upload.id)) {
+      await storeUpload(request, account.id, upload);
+    }
+    response.status(201).json(findOwnCatch(store, account.id, upload.id));
+  });
 
   router.get('/media/:catchId/:secret/:variant', (request, response) => {
-    const media = mediaByCatchId.get(request.params.catchId);
-    if (!media || !request.path.startsWith(`${media.url.pathname}/`)) {
+    const {catchId, variant} = request.params;
+    const media = mediaByCatchId.get(catchId);
+    if (
+      media?.result.status !== 'measured' ||
+      !request.path.startsWith(`${media.url.pathname}/`)
+    ) {
       throw new FakeApiError(404, 'not_found');
     }
-    if (request.params.variant === 'original') {
+    if (variant === 'original') {
       response.type(media.original.mimetype).send(media.original.buffer);
     } else {
-      response.type('jpeg').send(media.picture.data);
+      response
+        .type('jpeg')
+        .send(media.result.images[variant as keyof MeasurementImages]);
     }
   });
 };

@@ -4,7 +4,7 @@ import {parseInput} from '@tailspan/core/api/parseInput';
 import type {Catch, CatchErrorCode} from '@tailspan/core/catches/catch';
 import {getEditedFields} from '@tailspan/core/catches/catchRules';
 import {catchEditSchema} from '@tailspan/core/catches/catchSchemas';
-import {CANNED_WEATHER} from '../cannedResults';
+import {CANNED_WEATHER, getAutomaticWeather} from '../cannedResults';
 import {getOwnCatch, putCatch} from '../catchRecords';
 import {FakeApiError} from '../fakeApiError';
 import type {RegisterRoutes} from '../fakeStore';
@@ -50,6 +50,12 @@ export const registerCatchRoutes: RegisterRoutes = (router, store) => {
         code => store.findSpecies(code)?.girthRatio,
       ),
     });
+    if (edit.lat !== undefined) {
+      editedCatch.weather ??= getAutomaticWeather(
+        editedCatch,
+        new Date().toISOString(),
+      );
+    }
     if (editedCatch.speciesCode !== record.speciesCode) {
       store.events.emit('catchSpeciesEdited', account.id, editedCatch);
     }

@@ -2,7 +2,6 @@ import {idSchema} from '@tailspan/core/api/fields';
 import {parseInput} from '@tailspan/core/api/parseInput';
 import {
   createProduct,
-  type Product,
   productRegistrationSchema,
 } from '@tailspan/core/products/product';
 import type {RegisterRoutes} from '../fakeStore';
@@ -15,9 +14,8 @@ export const registerProductRoutes: RegisterRoutes = (router, store) => {
   router.post('/products', (request, response) => {
     const account = store.authenticate(request);
     const {id, serial} = parseInput(productRegistrationSchema, request.body);
-    store.assertIdAvailable(account.id, 'product', id);
     const key = `${account.id}/${id}`;
-    let product: Product | undefined = store.registeredProducts.get(key);
+    let product = store.registeredProducts.get(key);
     if (!product) {
       product = createProduct(id, serial, new Date().toISOString());
       store.registeredProducts.set(key, product);
@@ -29,7 +27,9 @@ export const registerProductRoutes: RegisterRoutes = (router, store) => {
   router.delete('/products/:id', (request, response) => {
     const account = store.authenticate(request);
     const id = parseInput(idSchema, request.params.id);
-    store.putRecord(account.id, 'product', id, null);
+    if (store.findRecord(account.id, 'product', id)) {
+      store.putRecord(account.id, 'product', id, null);
+    }
     response.status(204).end();
   });
 };
