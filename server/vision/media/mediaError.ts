@@ -1,3 +1,5 @@
+import type {MeasurementFailure} from '../measurer';
+
 export type MediaErrorCode =
   | 'unreadable_media'
   | 'unsupported_media'
@@ -15,3 +17,15 @@ export class MediaError extends Error {
     this.name = 'MediaError';
   }
 }
+
+/** Returns the failure that a MediaError stands for, and rethrows any other error. */
+export const convertMediaError = (error: unknown): MeasurementFailure => {
+  if (!(error instanceof MediaError)) {
+    throw error;
+  }
+  return {
+    status: 'failed',
+    failReason:
+      error.code === 'video_too_long' ? error.code : 'unreadable_media',
+  };
+};

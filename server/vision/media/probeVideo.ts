@@ -13,7 +13,7 @@ const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 const MAX_FRAME_COUNT = 2600;
 
 export interface VideoStream {
-  /** The size of an upright frame. */
+  /** The size of an upright frame, in square pixels. */
   width: number;
   height: number;
   durationMs: number;
@@ -26,6 +26,7 @@ interface ProbedStream {
   codec_name?: string;
   width?: number;
   height?: number;
+  sample_aspect_ratio?: string;
   duration?: string;
   color_transfer?: string;
   side_data_list?: {rotation?: number}[];
@@ -44,7 +45,7 @@ const runProbe = async (filePath: string): Promise<ProbeOutput> => {
     ...['-select_streams', 'V:0'],
     ...['-read_intervals', `%+#${MAX_FRAME_COUNT + 1}`],
     '-show_entries',
-    'stream=codec_name,width,height,duration,color_transfer:stream_side_data=rotation:packet=flags',
+    'stream=codec_name,width,height,sample_aspect_ratio,duration,color_transfer:stream_side_data=rotation:packet=flags',
     ...['-of', 'json'],
   ]);
   return JSON.parse(output.toString());
@@ -54,6 +55,13 @@ const isQuarterTurned = (stream: ProbedStream): boolean =>
   (stream.side_data_list ?? []).some(
     ({rotation = 0}) => Math.abs(rotation) % 180 === 90,
   );
+
+const getPixelAspectRatio = (stream: ProbedStream): number => {
+  const [width, height] = (stream.sample_aspect_ratio ?? '')
+    .split(':')
+    .map(Number);
+  return width / height || 1;
+};
 
 /** Reads a video's headers. Throws MediaError if it is damaged, unsupported or past a limit. */
 export const probeVideo = async (filePath: string): Promise<VideoStream> => {
@@ -77,10 +85,11 @@ export const probeVideo = async (filePath: string): Promise<VideoStream> => {
       `A video can be ${MAX_VIDEO_DURATION_MS / 1000} seconds long at most.`,
     );
   }
+  const displayWidth = Math.ceil(stream.width * getPixelAspectRatio(stream));
   const isTurned = isQuarterTurned(stream);
   return {
-    width: isTurned ? stream.height : stream.width,
-    height: isTurned ? stream.width : stream.height,
+    width: isTurned ? stream.height : displayWidth,
+    height: isTurned ? displayWidth : stream.height,
     durationMs,
     frameCount: frames.length,
     keyframeCount: frames.filter(({flags}) => flags.includes('K')).length,

@@ -1,5 +1,7 @@
 import sharp, {type Sharp} from 'sharp';
-import type {RgbImage} from '../types';
+import type {Point, RgbImage} from '../types';
+
+export type Color = [red: number, green: number, blue: number];
 
 export const fromRgbImage = ({data, width, height}: RgbImage): Sharp =>
   sharp(data, {raw: {width, height, channels: 3}});
@@ -11,4 +13,33 @@ export const toRgbImage = async (pipeline: Sharp): Promise<RgbImage> => {
     .raw()
     .toBuffer({resolveWithObject: true});
   return {data, width: info.width, height: info.height};
+};
+
+export const isInsideImage = (
+  {width, height}: RgbImage,
+  {x, y}: Point,
+): boolean => x >= 0 && y >= 0 && x <= width - 1 && y <= height - 1;
+
+/** Interpolates bilinearly. Pixel centres are at integers, and the border repeats outward. */
+export const sampleColor = (
+  {data, width, height}: RgbImage,
+  point: Point,
+): Color => {
+  const x = Math.min(Math.max(point.x, 0), width - 1);
+  const y = Math.min(Math.max(point.y, 0), height - 1);
+  const topLeft = (Math.floor(y) * width + Math.floor(x)) * 3;
+  const rightWeight = x % 1;
+  const bottomWeight = y % 1;
+  const rightOffset = Math.ceil(rightWeight) * 3;
+  const bottomOffset = Math.ceil(bottomWeight) * width * 3;
+  const sampleRow = (index: number): number =>
+    data[index] + (data[index + rightOffset] - data[index]) * rightWeight;
+  const sampleChannel = (index: number): number =>
+    sampleRow(index) * (1 - bottomWeight) +
+    sampleRow(index + bottomOffset) * bottomWeight;
+  return [
+    sampleChannel(topLeft),
+    sampleChannel(topLeft + 1),
+    sampleChannel(topLeft + 2),
+  ];
 };

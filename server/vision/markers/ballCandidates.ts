@@ -1,0 +1,184 @@
+import type {BallModel} from '@tailspan/core/markers/markerModels';
+import {getDistance} from '../geometry';
+import type {GrayImage} from '../media/grayImage';
+import {fromRgbImage, toRgbImage} from '../media/rgbImage';
+import type {Point, RgbImage} from '../types';
+import {scoreSurfaceColor} from './ballColor';
+
+const SEARCH_LONG_SIDE_PX = 1024;
+
+/** Below this, any blurred speck is round. */
+export const MIN_RADIUS_PX = 7;
+
+/** One octave; each level of the pyramid halves the image and searches the same radii. */
+const RING_RADII_PX = [3.6, 4.3, 5.1, 6.1];
+const RING_HALF_WIDTH_PX = 1.1;
+const RING_MARGIN_PX = 8;
+const DIRECTION_COUNT = 16;
+const MAX_FAILED_DIRECTION_COUNT = 5;
+const MIN_CENTRE_SCORE = 35;
+const MIN_RING_CONTRAST = 8;
+const MAX_CANDIDATE_COUNT = 10;
+
+export interface Circle {
+  centre: Point;
+  radius: number;
+}
+
+interface Candidate extends Circle {
+  score: number;
+}
+
+/** Adds an empty margin, so that a ring near the border needs no bounds checks. */
+const createPaddedMap = (
+  width: number,
+  height: number,
+  getValue: (x: number, y: number) => number,
+): GrayImage => {
+  const paddedWidth = width + 2 * RING_MARGIN_PX;
+  const paddedHeight = height + 2 * RING_MARGIN_PX;
+  const data = new Uint8Array(paddedWidth * paddedHeight);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      data[(y + RING_MARGIN_PX) * paddedWidth + x + RING_MARGIN_PX] = getValue(
+        x,
+        y,
+      );
+    }
+  }
+  return {data, width: paddedWidth, height: paddedHeight};
+};
+
+const createColorMap = (
+  {data, width, height}: RgbImage,
+  model: BallModel,
+): GrayImage =>
+  createPaddedMap(width, height, (x, y) => {
+    const index = (y * width + x) * 3;
+    return scoreSurfaceColor(
+      model,
+      data[index],
+      data[index + 1],
+      data[index + 2],
+    );
+  });
+
+const halveMap = ({data, width, height}: GrayImage): GrayImage =>
+  createPaddedMap(
+    Math.floor(width / 2) - RING_MARGIN_PX,
+    Math.floor(height / 2) - RING_MARGIN_PX,
+    (x, y) => {
+      const index = (2 * y + RING_MARGIN_PX) * width + 2 * x + RING_MARGIN_PX;
+      return (
+        (data[index] +
+          data[index + 1] +
+          data[index + width] +
+          data[index + width + 1]) /
+        4
+      );
+    },
+  );
+
+const getRingOffsets = (radius: number, width: number): Int32Array =>
+  Int32Array.from({length: DIRECTION_COUNT}, (_, index) => {
+    const angle = (2 * Math.PI * index) / DIRECTION_COUNT;
+    return (
+      Math.round(radius * Math.sin(angle)) * width +
+      Math.round(radius * Math.cos(angle))
+    );
+  });
+
+/** The square root favours a fall in colour all round the ring over a steep fall on one side. */
+const scoreRing = (
+  data: Uint8Array,
+  index: number,
+  innerOffsets: Int32Array,
+  outerOffsets: Int32Array,
+): number => {
+  let score = 0;
+  let failedCount = 0;
+  for (let direction = 0; direction < DIRECTION_COUNT; direction++) {
+    const contrast =
+      data[index + innerOffsets[direction]] -
+      data[index + outerOffsets[direction]];
+    if (contrast >= MIN_RING_CONTRAST) {
+      score += Math.sqrt(contrast);
+    } else if (++failedCount > MAX_FAILED_DIRECTION_COUNT) {
+      return 0;
+    }
+  }
+  return score;
+};
+
+const findRings = (
+  {data, width, height}: GrayImage,
+  radius: number,
+  scale: number,
+): Candidate[] => {
+  const innerOffsets = getRingOffsets(radius - RING_HALF_WIDTH_PX, width);
+  const outerOffsets = getRingOffsets(radius + RING_HALF_WIDTH_PX, width);
+  const toImageCoordinate = (value: number): number =>
+    (value - RING_MARGIN_PX + 0.5) * scale - 0.5;
+  const candidates: Candidate[] = [];
+  for (let y = RING_MARGIN_PX; y < height - RING_MARGIN_PX; y++) {
+    for (let x = RING_MARGIN_PX; x < width - RING_MARGIN_PX; x++) {
+      const index = y * width + x;
+      const score =
+        data[index] < MIN_CENTRE_SCORE
+          ? 0
+          : scoreRing(data, index, innerOffsets, outerOffsets);
+      if (score > 0) {
+        const centre = {x: toImageCoordinate(x), y: toImageCoordinate(y)};
+        candidates.push({centre, radius: radius * scale, score});
+      }
+    }
+  }
+  return candidates;
+};
+
+const isSameDisc = (left: Circle, right: Circle): boolean =>
+  getDistance(left.centre, right.centre) +
+    Math.abs(left.radius - right.radius) <
+  0.6 * Math.max(left.radius, right.radius);
+
+const selectDistinctCandidates = (candidates: Candidate[]): Circle[] => {
+  const selected: Circle[] = [];
+  for (const candidate of candidates.toSorted(
+    (left, right) => right.score - left.score,
+  )) {
+    if (
+      selected.length < MAX_CANDIDATE_COUNT &&
+      !selected.some(circle => isSameDisc(circle, candidate))
+    ) {
+      selected.push(candidate);
+    }
+  }
+  return selected;
+};
+
+/** Returns the discs of any size that are most clearly of the ball's colour, located to about a tenth of their radius. */
+export const findBallCandidates = async (
+  image: RgbImage,
+  model: BallModel,
+): Promise<Circle[]> => {
+  const reduced = await toRgbImage(
+    fromRgbImage(image).resize(SEARCH_LONG_SIDE_PX, SEARCH_LONG_SIDE_PX, {
+      fit: 'inside',
+      withoutEnlargement: true,
+      kernel: 'linear',
+    }),
+  );
+  const candidateLists: Candidate[][] = [];
+  let map = createColorMap(reduced, model);
+  let scale = image.width / reduced.width;
+  while (Math.min(map.width, map.height) >= 3 * RING_MARGIN_PX) {
+    for (const radius of RING_RADII_PX) {
+      if (radius * scale >= MIN_RADIUS_PX) {
+        candidateLists.push(findRings(map, radius, scale));
+      }
+    }
+    map = halveMap(map);
+    scale *= 2;
+  }
+  return selectDistinctCandidates(candidateLists.flat());
+};

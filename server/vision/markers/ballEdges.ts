@@ -1,0 +1,109 @@
+import type {BallModel} from '@tailspan/core/markers/markerModels';
+import {type Color, isInsideImage, sampleColor} from '../media/rgbImage';
+import type {Point, RgbImage} from '../types';
+import {isSurfaceBoundary} from './ballColor';
+import {type Ellipse, getPolarPoint, getRadiusAt, listAngles} from './ellipse';
+
+export const RIM_RAY_COUNT = 120;
+
+/** A profile runs this many steps to each side of the expected edge. */
+const PROFILE_REACH_STEPS = 8;
+const GRADIENT_SPAN_STEPS = 2;
+
+/** Discounts changes of brightness alone, which the ground's own texture is full of. */
+const BRIGHTNESS_DISCOUNT = 0.5;
+
+/** A peak this far from the fitted outline counts half. */
+const HALF_RANK_STEPS = 3;
+const MIN_PEAK_FRACTION = 0.4;
+
+/** Averages three neighbouring points along the rim, against noise and a tennis ball's fuzz. */
+const sampleArc = (
+  image: RgbImage,
+  centre: Point,
+  angle: number,
+  radius: number,
+): Color => {
+  const sum: Color = [0, 0, 0];
+  for (let side = -1; side <= 1; side++) {
+    const sampleAngle = angle + (side * 2 * Math.PI) / (3 * RIM_RAY_COUNT);
+    const color = sampleColor(
+      image,
+      getPolarPoint(centre, sampleAngle, radius),
+    );
+    sum[0] += color[0] / 3;
+    sum[1] += color[1] / 3;
+    sum[2] += color[2] / 3;
+  }
+  return sum;
+};
+
+const getColorDistance = (left: Color, right: Color): number => {
+  const [red, green, blue] = [
+    left[0] - right[0],
+    left[1] - right[1],
+    left[2] - right[2],
+  ];
+  const gray = (BRIGHTNESS_DISCOUNT * (red + green + blue)) / 3;
+  return Math.sqrt(
+    (red - gray) ** 2 + (green - gray) ** 2 + (blue - gray) ** 2,
+  );
+};
+
+/** Returns where the colour changes fastest, in fractional steps from the profile's middle. */
+const locateSteepestChange = (colors: Color[]): number | null => {
+  const changes = colors
+    .slice(GRADIENT_SPAN_STEPS)
+    .map((color, index) => getColorDistance(colors[index], color));
+  const middle = (changes.length - 1) / 2;
+  // Of two peaks, such as the rim and a seam beside it, the one nearer the fitted outline is the likelier.
+  const ranks = changes.map((change, index) =>
+    change > changes[index - 1] && change >= changes[index + 1]
+      ? change / (1 + ((index - middle) / HALF_RANK_STEPS) ** 2)
+      : 0,
+  );
+  const index = ranks.indexOf(Math.max(...ranks));
+  const [before, peak, after] = [
+    changes[index - 1],
+    changes[index],
+    changes[index + 1],
+  ];
+  if (ranks[index] === 0 || peak < MIN_PEAK_FRACTION * Math.max(...changes)) {
+    return null;
+  }
+  return index - middle + (before - after) / (2 * (before - 2 * peak + after));
+};
+
+/** Locates the rim near an ellipse to a fraction of a pixel, on each ray where the ball's colour ends there. */
+export const findRimPoints = (
+  image: RgbImage,
+  model: BallModel,
+  ellipse: Ellipse,
+): Point[] => {
+  const step = Math.max(0.5, ellipse.radius / 80);
+  return listAngles(RIM_RAY_COUNT).flatMap(angle => {
+    const radius = getRadiusAt(ellipse, angle);
+    const colors = Array.from(
+      {length: 2 * PROFILE_REACH_STEPS + 1},
+      (_, index) =>
+        sampleArc(
+          image,
+          ellipse.centre,
+          angle,
+          radius + (index - PROFILE_REACH_STEPS) * step,
+        ),
+    );
+    const offset = isSurfaceBoundary(
+      model,
+      colors[2],
+      colors[colors.length - 3],
+    )
+      ? locateSteepestChange(colors)
+      : null;
+    if (offset === null) {
+      return [];
+    }
+    const point = getPolarPoint(ellipse.centre, angle, radius + offset * step);
+    return isInsideImage(image, point) ? point : [];
+  });
+};
