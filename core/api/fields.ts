@@ -4,6 +4,7 @@ import {number, string} from 'yup';
 
 const UUID_PATTERN = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
+const MAX_EPOCH_MS = Date.UTC(3000, 0);
 const MAX_EMAIL_LENGTH = 254;
 
 export const idSchema = string()
@@ -11,7 +12,18 @@ export const idSchema = string()
   .lowercase()
   .matches(UUID_PATTERN, 'invalid_id');
 
-/** An ISO 8601 date and time with `Z` or an offset, from 1970 onwards. */
+const isValidInstant = (text: string): boolean => {
+  // Date.parse would turn 30 February into a day in March.
+  const dayOfMonth = new Date(text.slice(0, 10)).getUTCDate();
+  const epochMs = Date.parse(text);
+  return (
+    dayOfMonth === Number(text.slice(8, 10)) &&
+    epochMs >= 0 &&
+    epochMs < MAX_EPOCH_MS
+  );
+};
+
+/** An ISO 8601 date and time with `Z` or an offset, from 1970 to 2999. */
 export const instantSchema = string()
   .required('required')
   .datetime({allowOffset: true, message: 'invalid_time'})
@@ -19,7 +31,7 @@ export const instantSchema = string()
     name: 'valid-instant',
     message: 'invalid_time',
     skipAbsent: true,
-    test: value => Date.parse(value) >= 0,
+    test: isValidInstant,
   });
 
 export const utcOffsetMinutesSchema = number()

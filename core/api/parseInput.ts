@@ -1,11 +1,11 @@
-import {type Schema, ValidationError} from 'yup';
+import {type AnySchema, type InferType, ValidationError} from 'yup';
 
 const MAX_NESTING_DEPTH = 8;
 const MAX_MESSAGE_LENGTH = 120;
 const MAX_FIELD_ERROR_COUNT = 20;
 
 // PostgreSQL stores neither NUL nor, in JSON, an unpaired surrogate.
-const UNPAIRED_SURROGATE_PATTERN = /[\ud800-\udfff]/u;
+const UNSTORABLE_CHARACTER_PATTERN = /[\0\ud800-\udfff]/gu;
 
 export class InvalidInputError extends Error {
   constructor(readonly fieldErrors: Record<string, string>) {
@@ -17,17 +17,24 @@ export class InvalidInputError extends Error {
   }
 }
 
-const assertStorable = (value: unknown, depth: number): void => {
+/** Cleans text rather than refusing it, since a refused note would hold back its catch. */
+const removeUnstorableCharacters = (value: unknown, depth = 0): unknown => {
   if (typeof value === 'string') {
-    if (value.includes('\0') || UNPAIRED_SURROGATE_PATTERN.test(value)) {
-      throw new InvalidInputError({input: 'invalid_character'});
-    }
-  } else if (typeof value === 'object' && value !== null) {
-    if (depth >= MAX_NESTING_DEPTH) {
-      throw new InvalidInputError({input: 'too_deeply_nested'});
-    }
-    Object.values(value).forEach(child => assertStorable(child, depth + 1));
+    return value.replace(UNSTORABLE_CHARACTER_PATTERN, '');
   }
+  if (typeof value !== 'object' || value === null) {
+    return value;
+  }
+  if (depth >= MAX_NESTING_DEPTH) {
+    throw new InvalidInputError({input: 'too_deeply_nested'});
+  }
+  const cleanChild = (child: unknown) =>
+    removeUnstorableCharacters(child, depth + 1);
+  return Array.isArray(value)
+    ? value.map(cleanChild)
+    : Object.fromEntries(
+        Object.entries(value).map(([key, child]) => [key, cleanChild(child)]),
+      );
 };
 
 const getFieldErrors = (error: unknown): Record<string, string> => {
@@ -45,14 +52,17 @@ const getFieldErrors = (error: unknown): Record<string, string> => {
   return fieldErrors;
 };
 
-/** Casts untrusted input to the schema, without unknown keys, or throws InvalidInputError. */
-export const parseInput = <TValue>(
-  schema: Schema<TValue>,
+/** Casts untrusted JSON to the schema, without unknown keys, or throws InvalidInputError. */
+export const parseInput = <TSchema extends AnySchema>(
+  schema: TSchema,
   input: unknown,
-): TValue => {
-  assertStorable(input, 0);
+): InferType<TSchema> => {
+  const cleanInput = removeUnstorableCharacters(input);
   try {
-    return schema.validateSync(input, {abortEarly: false, stripUnknown: true});
+    return schema.validateSync(cleanInput, {
+      abortEarly: false,
+      stripUnknown: true,
+    });
   } catch (error) {
     throw new InvalidInputError(getFieldErrors(error));
   }

@@ -29,3 +29,16 @@ export const waitForJobs = async (
     return dueJobs.length === 0;
   }, timeoutMs);
 };
+
+/** Makes every delayed job due now, as if its delay had passed, and waits for the jobs. */
+export const runDelayedJobs = async (
+  services: Pick<DevServices, 'databaseUrl'>,
+): Promise<void> => {
+  await queryDatabase(
+    services.databaseUrl,
+    `SELECT 1 FROM graphile_worker.reschedule_jobs(
+       ARRAY(SELECT id FROM graphile_worker.jobs), run_at => now()
+     )`,
+  );
+  await waitForJobs(services);
+};

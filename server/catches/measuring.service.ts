@@ -12,12 +12,7 @@ import {MediaStore} from '../media/mediaStore';
 import {TemporaryFilesService} from '../media/temporaryFiles.service';
 import {findGirthRatios} from '../species/speciesQueries';
 import {lockUser} from '../sync/changeLog';
-import type {
-  Measurement,
-  MeasurementImages,
-  Measurer,
-  MeasureResult,
-} from '../vision/measurer';
+import type {Measurement, Measurer, MeasureResult} from '../vision/measurer';
 import {CatchEntity} from './catch.entity';
 import {updateCatch} from './catchQueries';
 import {MediaRemovalService} from './mediaRemoval.service';
@@ -50,7 +45,11 @@ export class MeasuringService implements OnModuleInit {
   onModuleInit(): void {
     this.jobRunner.registerHandler<MeasurePayload>(
       MEASURE_JOB,
-      ({mediaId}, attemptNumber) => this.measureCatch(mediaId, attemptNumber),
+      ({mediaId}, attemptNumber) =>
+        // The removal covers a failed catch, and images written after a deletion.
+        this.measureCatch(mediaId, attemptNumber).finally(() =>
+          this.mediaRemoval.removeUnreferencedMedia(mediaId),
+        ),
       'measuring',
     );
   }
@@ -78,18 +77,19 @@ export class MeasuringService implements OnModuleInit {
       this.dataSource.manager,
       mediaId,
     );
-    if (row) {
-      const result: MeasureResult =
-        attemptNumber > MAX_MEASURING_ATTEMPTS
-          ? {status: 'failed', failReason: 'unreadable_media'}
-          : await this.measureOriginal(mediaId, row);
-      if (result.status === 'measured') {
-        await this.storeImages(mediaId, result.images);
-      }
-      await this.commitResult(row.userId, mediaId, result);
+    if (!row) {
+      return;
     }
-    // Covers a failure, and images written after the catch was deleted.
-    await this.mediaRemoval.removeUnreferencedMedia(mediaId);
+    const result: MeasureResult =
+      attemptNumber > MAX_MEASURING_ATTEMPTS
+        ? {status: 'failed', failReason: 'unreadable_media'}
+        : await this.measureOriginal(mediaId, row);
+    if (result.status === 'measured') {
+      for (const variant of ['picture', 'overlay', 'thumbnail'] as const) {
+        await this.store.writeBytes({mediaId, variant}, result.images[variant]);
+      }
+    }
+    await this.commitResult(row.userId, mediaId, result);
   }
 
   private findUnmeasuredCatch(
@@ -110,17 +110,6 @@ export class MeasuringService implements OnModuleInit {
       );
       return this.measurer.measure({filePath, markerModel, markerSizeMm});
     });
-  }
-
-  private async storeImages(
-    mediaId: string,
-    images: MeasurementImages,
-  ): Promise<void> {
-    await Promise.all(
-      (['picture', 'overlay', 'thumbnail'] as const).map(variant =>
-        this.store.writeBytes({mediaId, variant}, images[variant]),
-      ),
-    );
   }
 
   /** Reads the row again under the lock: it may have been edited, deleted, or measured by another run. */

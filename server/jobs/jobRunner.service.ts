@@ -8,6 +8,7 @@ import {
 import {run, type Runner, type Task, type TaskList} from 'graphile-worker';
 import {Pool} from 'pg';
 import {CONNECT_TIMEOUT_MS} from '../database/dataSource';
+import {ApiException} from '../http/api.exception';
 import {describeError} from '../logging/describeError';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {JobLeasesService} from './jobLeases.service';
@@ -82,7 +83,9 @@ export class JobRunnerService
         );
       } catch (error) {
         const description = describeError(error);
-        this.logger.error({
+        // An ApiException is a foreseen fault, such as an unreachable weather server.
+        const level = error instanceof ApiException ? 'warn' : 'error';
+        this.logger[level]({
           msg: `Job ${job.task_identifier} failed`,
           error: description,
         });

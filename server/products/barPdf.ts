@@ -15,14 +15,17 @@ import {
 } from 'pdf-lib';
 import type {Language} from '../http/language.decorator';
 
-export const POINTS_PER_MM = 72 / 25.4;
+const POINTS_PER_MM = 72 / 25.4;
 
 // Letter's long side by A4's short side, so that the page fits both without scaling.
-export const PAGE_WIDTH_MM = 279;
-export const PAGE_HEIGHT_MM = 210;
+const PAGE_WIDTH_MM = 279;
+const PAGE_HEIGHT_MM = 210;
 
-export const BAR_LEFT_MM = (PAGE_WIDTH_MM - BAR_LENGTH_MM) / 2;
-export const BAR_TOP_MM = 75;
+const BAR_LEFT_MM = (PAGE_WIDTH_MM - BAR_LENGTH_MM) / 2;
+const BAR_TOP_MM = 75;
+
+// The widest serial then stays 6 mm clear of the tags.
+const LABEL_FONT_SIZE = 12;
 
 const CHECK_LINES = [
   {topMm: 160, lengthMm: 200, label: '200 mm'},
@@ -75,7 +78,7 @@ const drawBar = (page: PDFPage, font: PDFFont, serial: string): void => {
   page.drawSvgPath(cellsPath, {...barFrame, color: grayscale(0)});
 
   ['Tailspan', serial].forEach((label, gapIndex) => {
-    const size = 14;
+    const size = LABEL_FONT_SIZE;
     const gapCentreMm =
       (BAR_TAGS[gapIndex].leftMm +
         TAG_SIZE_MM +
