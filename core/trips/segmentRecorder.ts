@@ -37,7 +37,6 @@ export class SegmentRecorder {
   private latestFix: LocationFix;
   private latestPointTime: number;
   private meanPosition: Coordinates;
-  private fixCount = 1;
   private fixesSincePoint: LocationFix[] = [];
 
   constructor(
@@ -141,10 +140,9 @@ export class SegmentRecorder {
   }
 
   private updateMeanPosition(fix: LocationFix): void {
-    this.fixCount++;
-    const weight = Math.max(
-      1 / this.fixCount,
-      getSmoothingWeight(fix.t - this.latestFix.t, MEAN_TIME_CONSTANT_MS),
+    const weight = getSmoothingWeight(
+      fix.t - this.latestFix.t,
+      MEAN_TIME_CONSTANT_MS,
     );
     this.meanPosition = interpolatePosition(this.meanPosition, fix, weight);
   }

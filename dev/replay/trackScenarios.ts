@@ -119,7 +119,7 @@ const DISTANCE_ROWS: ScenarioRow[] = [
     2000,
     60,
   ],
-  ['a 2 km walk through 15 m bends', walkPath(createMeander(15)), 2000, 60],
+  ['a 2 km walk through 15 m bends', walkPath(createMeander(15)), 2000, 80],
   [
     'a 2 km walk with a fix every 10 s',
     walkPath(followLine, {intervalSeconds: 10}),

@@ -1,4 +1,6 @@
 import {Module} from '@nestjs/common';
+import {TripsController} from './trips.controller';
+import {TripsService} from './trips.service';
 
-@Module({})
+@Module({controllers: [TripsController], providers: [TripsService]})
 export class TripsModule {}

@@ -107,14 +107,14 @@ export const fetchTripPoints = async (
   return rows.map(({point}) => point);
 };
 
-export const removeTrips = async (
+export const removeTrip = async (
   batch: Batch,
-  tripIds: string[],
+  tripId: string,
 ): Promise<void> => {
   const pointModels = await batch.database
     .get(TripPointModel.table)
-    .query(Q.where('trip_id', Q.oneOf(tripIds)))
+    .query(Q.where('trip_id', tripId))
     .fetch();
   pointModels.forEach(model => batch.destroy(model));
-  await tripTable.remove(batch, tripIds);
+  await tripTable.remove(batch, [tripId]);
 };

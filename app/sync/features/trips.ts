@@ -1,29 +1,32 @@
+import {Q} from '@nozbe/watermelondb';
 import type {Trip} from '@tailspan/core/trips/trip';
-import {
-  findOpenTrip,
-  removeTrips,
-  tripTable,
-} from '../../database/tables/trips';
-import {discardOutboxItems, fetchQueuedSubjectIds} from '../outbox';
+import {findOpenTrip, tripTable} from '../../database/tables/trips';
+import {fetchQueuedSubjectIds} from '../outbox';
 import type {ChangeApplier, SyncFeature} from '../syncFeature';
-import {deleteTripOperation} from '../trips/deleteTrip';
+import {deleteTripOperation, eraseLocalTrip} from '../trips/deleteTrip';
 import {uploadPointsOperation, uploadTripOperation} from '../trips/uploadTrip';
 
+/** An ended trip never changes, so a stored one is kept as it is, with its refusal. */
 const applyTripChanges: ChangeApplier<Trip> = async (
   batch,
   {records, deletedIds},
+  resources,
 ) => {
-  const locallyDeletedIds = await fetchQueuedSubjectIds(
-    batch.database,
-    deleteTripOperation,
+  const {database} = batch;
+  const storedTrips = await tripTable.query(
+    database,
+    Q.where('id', Q.oneOf(records.map(({id}) => id))),
   );
+  const skippedIds = new Set([
+    ...storedTrips.map(({id}) => id),
+    ...(await fetchQueuedSubjectIds(database, deleteTripOperation)),
+  ]);
   await tripTable.put(
     batch,
-    records.filter(({id}) => !locallyDeletedIds.has(id)),
+    records.filter(({id}) => !skippedIds.has(id)),
   );
-  await removeTrips(batch, deletedIds);
   for (const tripId of deletedIds) {
-    await discardOutboxItems(batch, tripId);
+    await eraseLocalTrip(batch, resources, tripId);
   }
 };
 

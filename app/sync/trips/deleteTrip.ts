@@ -1,6 +1,6 @@
 import type {Trip} from '@tailspan/core/trips/trip';
-import {removeTrips, tripTable} from '../../database/tables/trips';
-import {writeBatch} from '../../database/writeBatch';
+import {removeTrip, tripTable} from '../../database/tables/trips';
+import {type Batch, writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
 import {discardOutboxItems, enqueue, type OutboxOperation} from '../outbox';
 import {getGpxDirectory} from './writeGpxFile';
@@ -19,6 +19,19 @@ export const deleteTripOperation: OutboxOperation<Trip> = {
     ),
 };
 
+/** Removes every copy of the route from this phone. */
+export const eraseLocalTrip = async (
+  batch: Batch,
+  resources: AccountResources,
+  tripId: string,
+): Promise<void> => {
+  await removeTrip(batch, tripId);
+  await discardOutboxItems(batch, tripId);
+  batch.afterCommit(() =>
+    resources.device.files.deletePath(getGpxDirectory(resources)),
+  );
+};
+
 /** The trip's catches stay in the journal. */
 export const deleteTrip = (
   resources: AccountResources,
@@ -27,11 +40,7 @@ export const deleteTrip = (
   writeBatch(resources.database, async batch => {
     const trip = await tripTable.find(batch.database, tripId);
     if (trip) {
-      await removeTrips(batch, [tripId]);
-      await discardOutboxItems(batch, tripId);
+      await eraseLocalTrip(batch, resources, tripId);
       await enqueue(batch, deleteTripOperation, tripId, trip);
-      batch.afterCommit(() =>
-        resources.device.files.deletePath(getGpxDirectory(resources)),
-      );
     }
   });

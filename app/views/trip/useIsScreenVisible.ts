@@ -1,0 +1,12 @@
+import {useIsFocused} from '@react-navigation/native';
+import {useSyncExternalStore} from 'react';
+import {useDevice} from '../../device/useDevice';
+
+export const useIsScreenVisible = (): boolean => {
+  const {appState} = useDevice();
+  const isForeground = useSyncExternalStore(
+    appState.subscribe,
+    appState.isForeground,
+  );
+  return useIsFocused() && isForeground;
+};
