@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {SYNC_PAGE_SIZE} from '@tailspan/core/sync/sync';
 import {createPhoneFixture} from '../../dev/headless-phone/phoneFixture';
 import {speciesTable} from '../database/tables/species';
+import {downloadChanges} from './downloadChanges';
 
 const CATCH_COUNT = SYNC_PAGE_SIZE + 50;
 
@@ -77,6 +78,27 @@ test('a change of an unknown kind is skipped', async () => {
   await phone.syncNow();
 
   expect(phone.context.sync.status.value.lastFailure).toBeNull();
+});
+
+test('an update that adds a kind downloads the changes that were skipped', async () => {
+  const {phone, api} = fixture;
+  const record = {id: randomUUID()};
+  api.store.putRecord(
+    phone.context.accountId,
+    'future_kind',
+    record.id,
+    record,
+  );
+  await phone.syncNow();
+  const applyFutureKind = jest.fn();
+  const features = [
+    ...phone.context.features,
+    {changeAppliers: {future_kind: applyFutureKind}},
+  ];
+
+  await downloadChanges({...phone.context, features}, () => false);
+
+  expect(applyFutureKind.mock.calls[0][1].records).toEqual([record]);
 });
 
 test('a new species version replaces the cached table', async () => {

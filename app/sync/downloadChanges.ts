@@ -6,7 +6,6 @@ import {writeBatch} from '../database/writeBatch';
 import type {AccountResources} from '../session/accountContext';
 import type {RecordChanges} from './syncFeature';
 
-const CURSOR_KEY = 'sync_cursor';
 const SPECIES_VERSION_KEY = 'species_version';
 const HAS_DOWNLOADED_KEY = 'has_downloaded';
 
@@ -25,15 +24,21 @@ const downloadSpecies = async ({database, client}: AccountResources) => {
   await database.localStorage.set(SPECIES_VERSION_KEY, data.version);
 };
 
+const listAppliers = ({features}: AccountResources) =>
+  features.flatMap(({changeAppliers = {}}) => Object.entries(changeAppliers));
+
+/** Names the known kinds, so that an update that adds one downloads what was skipped before. */
+const getCursorKey = (resources: AccountResources): string => {
+  const kinds = listAppliers(resources).map(([kind]) => kind);
+  return `sync_cursor/${kinds.sort().join()}`;
+};
+
 /** Skips kinds that no feature knows, so that an old app works with a newer server. */
 const applyChanges = async (
   resources: AccountResources,
   changes: SyncChange[],
 ): Promise<void> => {
-  const appliers = resources.features.flatMap(({changeAppliers = {}}) =>
-    Object.entries(changeAppliers),
-  );
-  for (const [kind, applyKind] of appliers) {
+  for (const [kind, applyKind] of listAppliers(resources)) {
     const kindChanges = changes.filter(change => change.kind === kind);
     if (kindChanges.length === 0) {
       continue;
@@ -57,16 +62,17 @@ export const downloadChanges = async (
   shouldStop: () => boolean,
 ): Promise<number> => {
   const {localStorage} = resources.database;
+  const cursorKey = getCursorKey(resources);
   let changeCount = 0;
   while (!shouldStop()) {
     const {data: page} = await resources.client.get<SyncPage>('/sync', {
-      params: {cursor: await localStorage.get<string>(CURSOR_KEY)},
+      params: {cursor: await localStorage.get<string>(cursorKey)},
     });
     if (page.speciesVersion !== (await localStorage.get(SPECIES_VERSION_KEY))) {
       await downloadSpecies(resources);
     }
     await applyChanges(resources, page.changes);
-    await localStorage.set(CURSOR_KEY, page.cursor);
+    await localStorage.set(cursorKey, page.cursor);
     changeCount += page.changes.length;
     if (!page.hasMore) {
       await localStorage.set(HAS_DOWNLOADED_KEY, true);
