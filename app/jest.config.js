@@ -11,6 +11,8 @@ const UNTRANSPILED_PACKAGES = [
   'react-redux',
   '@reduxjs',
   'uuid',
+  'supercluster',
+  'kdbush',
 ];
 
 module.exports = {

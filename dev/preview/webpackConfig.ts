@@ -14,6 +14,7 @@ export const STATIC_DIRECTORIES = [
   path.join(__dirname, 'public'),
   path.join(ROOT_DIRECTORY, 'app/assets'),
   path.join(ROOT_DIRECTORY, 'dev/samples/pictures'),
+  path.join(ROOT_DIRECTORY, 'node_modules/@fontsource/roboto'),
 ];
 
 /** Packages that ship Flow, JSX or worklets for the app's Babel to compile. */

@@ -3,6 +3,7 @@ import {
   type CannedResult,
 } from '../../dev/server/cannedMeasurer';
 import type {Measurer, MeasureRequest} from '../../server/vision/measurer';
+import {createMeasurerPool} from '../../server/vision/measurerPool';
 
 /** Lets each test choose between a canned result and the real pipeline on one server. */
 export class SwitchableMeasurer implements Measurer {
@@ -13,11 +14,10 @@ export class SwitchableMeasurer implements Measurer {
     if (this.result !== 'real') {
       return new CannedMeasurer(this.result).measure(request);
     }
-    this.realMeasurer ??=
-      require('../../server/vision/measurerPool').createMeasurerPool({
-        workerCount: 1,
-        threadCount: 1,
-      });
+    this.realMeasurer ??= createMeasurerPool({
+      workerCount: 1,
+      threadCount: 1,
+    });
     return this.realMeasurer.measure(request);
   }
 

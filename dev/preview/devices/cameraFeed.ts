@@ -1,3 +1,4 @@
+const H264_MIME_TYPE = 'video/mp4;codecs=avc1';
 const JPEG_QUALITY = 0.95;
 const FRAME_INTERVAL_MS = 100;
 
@@ -21,7 +22,7 @@ const captureVideoFrame = (video: HTMLVideoElement) => {
 };
 
 const recordStream = (stream: MediaStream): Recording => {
-  const recorder = new MediaRecorder(stream, {mimeType: 'video/mp4'});
+  const recorder = new MediaRecorder(stream, {mimeType: H264_MIME_TYPE});
   const video = new Promise<Blob>(resolve => {
     recorder.ondataavailable = event => resolve(event.data);
   });

@@ -1,3 +1,8 @@
+/* Roboto, Android's typeface, so that text wraps as it does on a phone. */
+@import '/400.css';
+@import '/500.css';
+@import '/700.css';
+
 @font-face {
   font-family: antoutline;
   src: url('/fonts/antoutline.ttf');
@@ -17,7 +22,7 @@ body,
 
 body {
   overflow: hidden;
-  font-family: system-ui, sans-serif;
+  font-family: Roboto, sans-serif;
 }
 
 #root {
@@ -28,6 +33,12 @@ body {
 /* A phone's scroll indicators take no width. */
 div {
   scrollbar-width: none;
+}
+
+/* A phone draws no focus ring around text inputs. */
+input:not([type='checkbox']):focus,
+textarea:focus {
+  outline: none;
 }
 
 .viewfinder > *,
@@ -41,13 +52,13 @@ div {
 
 .floating-camera-picker {
   position: fixed;
-  top: 24%;
+  bottom: 56px;
   right: 8px;
   color-scheme: dark;
 }
 
 .floating-camera-picker select {
-  width: 150px;
+  width: 110px;
   height: 44px;
   opacity: 0.85;
 }
