@@ -44,9 +44,25 @@ describe('the Journal', () => {
     expect((await fetchJournalPage(database, {}, 3)).hasMore).toBe(false);
   });
 
-  test('takes personal bests from the whole journal, the earlier of a tie', async () => {
-    const page = await fetchJournalPage(database, {fromDay: '2026-06-01'}, 10);
+  test('marks the longest catch of each species, and the earlier of a tie', async () => {
+    await seedCatches(database, [
+      {capturedAt: '2026-04-01T12:00:00Z', lengthMm: 599},
+    ]);
+    const page = await fetchJournalPage(database, {}, 10);
     expect([...page.personalBestIds].sort()).toEqual(['july', 'may']);
+  });
+
+  test('takes personal bests from the whole journal, whatever the filter', async () => {
+    await seedCatches(database, [
+      {
+        capturedAt: '2026-08-01T12:00:00Z',
+        speciesCode: 'bluegill',
+        lengthMm: 401,
+      },
+    ]);
+    const filter = {fromDay: '2026-06-01', toDay: '2026-07-31'};
+    const page = await fetchJournalPage(database, filter, 10);
+    expect([...page.personalBestIds]).toEqual([]);
   });
 
   test('turns a pending catch into a measured one while it is open', async () => {

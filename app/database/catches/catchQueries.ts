@@ -5,40 +5,48 @@ import {hasSameItems, observeTables} from '../observeTables';
 import {catchSummaryTable} from '../tables/catches';
 import {type CatchFilter, getFilterClauses} from './catchFilter';
 import type {CatchSummary} from './localCatch';
+import {groupBySpecies, type SpeciesGroup} from './speciesGroups';
 
 export interface JournalPage {
   /** Newest first. */
   catches: CatchSummary[];
-  /** The longest catch of each listed species, in the whole journal. */
+  /** The listed catches that are the longest of their species in the whole journal. */
   personalBestIds: ReadonlySet<string>;
   hasMore: boolean;
 }
 
 export const NEWEST_FIRST = Q.sortBy('captured_at', Q.desc);
 
-/** Of two equally long catches, the earlier one comes first. */
-export const LONGEST_FIRST = [
-  Q.sortBy('length_mm', Q.desc),
-  Q.sortBy('captured_at', Q.asc),
-];
+/** Of two equally long catches, the earlier one is the better. */
+const hasBetterCatch = async (
+  database: Database,
+  {speciesCode, bestCatch}: SpeciesGroup,
+): Promise<boolean> => {
+  const lengthMm = bestCatch.lengthMm ?? 0;
+  const betterCatches = await catchSummaryTable.query(
+    database,
+    Q.where('species_code', speciesCode),
+    Q.where('length_mm', Q.gte(lengthMm)),
+    Q.or(
+      Q.where('length_mm', Q.gt(lengthMm)),
+      Q.where('captured_at', Q.lt(Date.parse(bestCatch.capturedAt))),
+    ),
+    Q.take(1),
+  );
+  return betterCatches.length > 0;
+};
 
+// Looking for one better catch needs no sort, and usually ends after a few rows.
 const fetchPersonalBestIds = async (
   database: Database,
   catches: CatchSummary[],
 ): Promise<Set<string>> => {
-  const speciesCodes = new Set(catches.flatMap(fish => fish.speciesCode ?? []));
-  const personalBests = await Promise.all(
-    [...speciesCodes].map(speciesCode =>
-      catchSummaryTable.query(
-        database,
-        Q.where('species_code', speciesCode),
-        Q.where('status', 'measured'),
-        ...LONGEST_FIRST,
-        Q.take(1),
-      ),
+  const ids = await Promise.all(
+    groupBySpecies(catches).map(async group =>
+      (await hasBetterCatch(database, group)) ? [] : [group.bestCatch.id],
     ),
   );
-  return new Set(personalBests.flat().map(({id}) => id));
+  return new Set(ids.flat());
 };
 
 /** Reads the newest `limit` catches that match `filter`. */

@@ -6,13 +6,10 @@ import {observeTables} from '../observeTables';
 import {catchSummaryTable} from '../tables/catches';
 import {fetchSpeciesByCode, speciesTable} from '../tables/species';
 import {getCaptureLocalTime} from './captureTime';
-import {LONGEST_FIRST} from './catchQueries';
 import type {CatchSummary} from './localCatch';
+import {groupBySpecies, type SpeciesGroup} from './speciesGroups';
 
-export interface SpeciesBest {
-  speciesCode: string;
-  catchCount: number;
-  bestCatch: CatchSummary;
+export interface SpeciesBest extends SpeciesGroup {
   /** Null for a species without a record length. */
   percentOfRecord: number | null;
 }
@@ -28,33 +25,13 @@ export interface Statistics {
   countsByHour: number[];
 }
 
-const getSpeciesBests = (
-  catchesLongestFirst: CatchSummary[],
-  speciesByCode: Map<string, Species>,
-): SpeciesBest[] => {
-  const bestsByCode = new Map<string, SpeciesBest>();
-  for (const summary of catchesLongestFirst) {
-    const {speciesCode, lengthMm} = summary;
-    if (speciesCode === null || lengthMm === null) {
-      continue;
-    }
-    const best = bestsByCode.get(speciesCode);
-    if (best) {
-      best.catchCount += 1;
-      continue;
-    }
-    const recordLengthMm = speciesByCode.get(speciesCode)?.recordLengthMm;
-    bestsByCode.set(speciesCode, {
-      speciesCode,
-      catchCount: 1,
-      bestCatch: summary,
-      percentOfRecord: recordLengthMm
-        ? calculateScore('percentRecord', lengthMm, recordLengthMm)
-        : null,
-    });
-  }
-  return [...bestsByCode.values()];
-};
+const getPercentOfRecord = (
+  {lengthMm}: CatchSummary,
+  species?: Species,
+): number | null =>
+  lengthMm && species?.recordLengthMm
+    ? calculateScore('percentRecord', lengthMm, species.recordLengthMm)
+    : null;
 
 export const fetchStatistics = async (
   database: Database,
@@ -62,8 +39,8 @@ export const fetchStatistics = async (
   const catches = await catchSummaryTable.query(
     database,
     Q.where('status', 'measured'),
-    ...LONGEST_FIRST,
   );
+  const speciesByCode = await fetchSpeciesByCode(database);
   const countsByMonth = new Array<number>(12).fill(0);
   const countsByHour = new Array<number>(24).fill(0);
   for (const localTime of catches.map(getCaptureLocalTime)) {
@@ -72,7 +49,13 @@ export const fetchStatistics = async (
   }
   return {
     catchCount: catches.length,
-    speciesBests: getSpeciesBests(catches, await fetchSpeciesByCode(database)),
+    speciesBests: groupBySpecies(catches).map(group => ({
+      ...group,
+      percentOfRecord: getPercentOfRecord(
+        group.bestCatch,
+        speciesByCode.get(group.speciesCode),
+      ),
+    })),
     countsByMonth,
     countsByHour,
   };
