@@ -1,3 +1,4 @@
+import {CANNED_WEATHER} from '../../dev/fake-api/cannedResults';
 import {createPhoneFixture} from '../../dev/headless-phone/phoneFixture';
 import {createPlainJpeg} from '../../dev/server/testAngler';
 
@@ -211,5 +212,46 @@ describe('while the server is measuring', () => {
     await phone.advanceTime(HOUR_MS);
 
     expect(phone.network.requestLog).toEqual([]);
+  });
+});
+
+describe('when the weather comes after the measurement', () => {
+  const setServerWeather = weather => {
+    const [record] = fixture.listServerCatches();
+    fixture.api.store.putRecord(
+      fixture.phone.context.accountId,
+      'catch',
+      record.id,
+      {...record, weather},
+    );
+  };
+
+  const captureWithoutWeather = () => {
+    fixture.phone.network.beforeResponse = route =>
+      route === UPLOAD && setServerWeather(null);
+    return fixture.capture({location: {lat: 46, lon: -94}});
+  };
+
+  test('a poll fetches it', async () => {
+    const {phone} = fixture;
+    const catchId = await captureWithoutWeather();
+    expect((await phone.findCatch(catchId))?.weather).toBeNull();
+
+    setServerWeather(CANNED_WEATHER);
+    await phone.advanceTime(2 * SECOND_MS);
+
+    expect((await phone.findCatch(catchId))?.weather).toEqual(CANNED_WEATHER);
+  });
+
+  test('polling ends after three tries', async () => {
+    const {phone} = fixture;
+    await captureWithoutWeather();
+    phone.network.requestLog.length = 0;
+
+    for (let index = 0; index < 6; index++) {
+      await phone.advanceTime(2 * SECOND_MS);
+    }
+
+    expect(phone.network.requestLog).toHaveLength(3);
   });
 });

@@ -1,17 +1,13 @@
 import {getBackoffMs} from '@tailspan/core/sync/backoff';
 import {BehaviorSubject, Subscription} from 'rxjs';
 import {ApiError, type ApiFailure, toApiFailure} from '../api/apiError';
-import {countCatchesByStatus} from '../database/catches/catchQueries';
 import type {AccountResources} from '../session/accountContext';
 import {createPictureDownloader} from './catches/pictureDownloader';
 import {downloadChanges, hasDownloadedJournal} from './downloadChanges';
 import {observeEnqueues} from './outbox';
 import {createOutboxSender} from './outboxSender';
+import {createPollSchedule} from './pollSchedule';
 import {createSerialTask} from './serialTask';
-
-const FAST_POLL_INTERVAL_MS = 2_000;
-const FAST_POLL_COUNT = 30;
-const SLOW_POLL_INTERVAL_MS = 30_000;
 
 export interface SyncStatus {
   isSyncing: boolean;
@@ -38,6 +34,7 @@ export const startSyncEngine = async (
   const {database, device, closeSignal} = resources;
   const outboxSender = createOutboxSender(resources);
   const pictureDownloader = createPictureDownloader(resources);
+  const pollSchedule = createPollSchedule(resources);
   const status = new BehaviorSubject<SyncStatus>({
     isSyncing: true,
     hasDownloaded: await hasDownloadedJournal(database),
@@ -47,7 +44,6 @@ export const startSyncEngine = async (
   let shouldExpedite = device.appState.isForeground();
   let shouldResetBackoff = false;
   let failureCount = 0;
-  let pollCount = 0;
 
   const updateStatus = (fields: Partial<SyncStatus>) =>
     status.next({...status.value, ...fields});
@@ -65,17 +61,6 @@ export const startSyncEngine = async (
     }
   };
 
-  const getPollDelayMs = async (): Promise<number> => {
-    const isMeasuring = (await countCatchesByStatus(database, 'measuring')) > 0;
-    pollCount = isMeasuring ? pollCount + 1 : 0;
-    if (!isMeasuring) {
-      return Infinity;
-    }
-    return pollCount <= FAST_POLL_COUNT
-      ? FAST_POLL_INTERVAL_MS
-      : SLOW_POLL_INTERVAL_MS;
-  };
-
   // Uploads and downloads never overlap, so no response is applied out of order.
   const runSync = async (): Promise<void> => {
     let nextDelayMs = Infinity;
@@ -84,6 +69,9 @@ export const startSyncEngine = async (
       await applyTriggers();
       const report = await outboxSender.sendDueItems(task.shouldStop);
       nextDelayMs = report.retryDelayMs ?? Infinity;
+      if (report.sentCount > 0) {
+        pollSchedule.restartPolling();
+      }
       if (report.blockingFailure) {
         throw new ApiError(report.blockingFailure);
       }
@@ -95,7 +83,7 @@ export const startSyncEngine = async (
       if (report.waitingCount > 0 && report.sentCount + changeCount > 0) {
         task.requestRun();
       }
-      nextDelayMs = Math.min(nextDelayMs, await getPollDelayMs());
+      nextDelayMs = Math.min(nextDelayMs, await pollSchedule.takeNextDelayMs());
       pictureDownloader.downloadMissingPictures();
       updateStatus({isSyncing: false, hasDownloaded: true, lastFailure: null});
     } catch (error) {
@@ -120,12 +108,7 @@ export const startSyncEngine = async (
   };
 
   const subscriptions = new Subscription();
-  subscriptions.add(
-    observeEnqueues(database).subscribe(() => {
-      pollCount = 0;
-      task.requestRun();
-    }),
-  );
+  subscriptions.add(observeEnqueues(database).subscribe(task.requestRun));
   subscriptions.add(
     device.appState.subscribe(isForeground => isForeground && syncNow()),
   );
