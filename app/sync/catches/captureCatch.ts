@@ -127,6 +127,7 @@ export const captureCatch = async (
     });
   } catch (error) {
     const isSpaceLow = (await files.getFreeBytes()) < LOW_SPACE_BYTES;
+    await files.deleteTemporaryFile(temporaryUri);
     await deleteCatchFiles(resources, catchId);
     throw isSpaceLow ? new DiskFullError(`No space for ${fileName}`) : error;
   }
