@@ -100,7 +100,7 @@ export class Simulation {
     }
   }
 
-  /** Adds one catch, and sends SIGKILL while a worker holds its measuring job. */
+  /** Adds one catch, and sends SIGKILL while it is measuring and a job is running. */
   async killServerWhileMeasuring(): Promise<void> {
     const [phone] = this.phones;
     const catchId = await this.angler.capture(phone, {delayMs: 4000});
