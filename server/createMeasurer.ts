@@ -1,5 +1,6 @@
 import type {Settings} from './settings/settings';
 import type {Measurer} from './vision/measurer';
+import {createMeasurerPool} from './vision/measurerPool';
 
 const API_ROLE_MEASURER: Measurer = {
   measure: () => Promise.reject(new Error('ROLE=api does not measure')),
@@ -10,7 +11,7 @@ const API_ROLE_MEASURER: Measurer = {
 export const createMeasurer = (settings: Settings): Measurer =>
   settings.ROLE === 'api'
     ? API_ROLE_MEASURER
-    : require('./vision/measurerPool').createMeasurerPool({
+    : createMeasurerPool({
         workerCount: settings.MEASURING_WORKER_COUNT,
         threadCount: settings.MEASURING_THREAD_COUNT,
       });

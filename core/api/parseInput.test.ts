@@ -31,6 +31,11 @@ test('refuses deep nesting without overflowing the stack', () => {
   expect(() => parseInput(noteSchema, {text})).toThrow('too_deeply_nested');
 });
 
+test('refuses a huge array before validating its elements', () => {
+  const text = new Array(500_000).fill({});
+  expect(() => parseInput(noteSchema, {text})).toThrow('too_many_values');
+});
+
 test('throws nothing but InvalidInputError, whatever the JSON', () => {
   const fieldNames = fc.constantFrom(
     ...Object.keys(catchUploadSchema.fields),

@@ -1,6 +1,7 @@
 import {type AnySchema, type InferType, ValidationError} from 'yup';
 
 const MAX_NESTING_DEPTH = 8;
+const MAX_VALUE_COUNT = 10_000;
 const MAX_MESSAGE_LENGTH = 120;
 const MAX_FIELD_ERROR_COUNT = 20;
 
@@ -17,24 +18,42 @@ export class InvalidInputError extends Error {
   }
 }
 
+const isContainer = (value: unknown): value is object =>
+  typeof value === 'object' && value !== null;
+
+/** Yup checks every element before an array's length, so a long array would block the thread. */
+const assertSizeAllowed = (input: unknown): void => {
+  let valueCount = 0;
+  let level = [input];
+  for (let depth = 0; level.length > 0; depth++) {
+    valueCount += level.length;
+    if (depth > MAX_NESTING_DEPTH) {
+      throw new InvalidInputError({input: 'too_deeply_nested'});
+    }
+    if (valueCount > MAX_VALUE_COUNT) {
+      throw new InvalidInputError({input: 'too_many_values'});
+    }
+    level = level.filter(isContainer).flatMap(Object.values);
+  }
+};
+
 /** Cleans text rather than refusing it, since a refused note would hold back its catch. */
-const removeUnstorableCharacters = (value: unknown, depth = 0): unknown => {
+const removeUnstorableCharacters = (value: unknown): unknown => {
   if (typeof value === 'string') {
     return value.replace(UNSTORABLE_CHARACTER_PATTERN, '');
   }
-  if (typeof value !== 'object' || value === null) {
-    return value;
+  if (Array.isArray(value)) {
+    return value.map(removeUnstorableCharacters);
   }
-  if (depth >= MAX_NESTING_DEPTH) {
-    throw new InvalidInputError({input: 'too_deeply_nested'});
+  if (isContainer(value)) {
+    return Object.fromEntries(
+      Object.entries(value).map(([key, child]) => [
+        key,
+        removeUnstorableCharacters(child),
+      ]),
+    );
   }
-  const cleanChild = (child: unknown) =>
-    removeUnstorableCharacters(child, depth + 1);
-  return Array.isArray(value)
-    ? value.map(cleanChild)
-    : Object.fromEntries(
-        Object.entries(value).map(([key, child]) => [key, cleanChild(child)]),
-      );
+  return value;
 };
 
 const getFieldErrors = (error: unknown): Record<string, string> => {
@@ -57,11 +76,13 @@ export const parseInput = <TSchema extends AnySchema>(
   schema: TSchema,
   input: unknown,
 ): InferType<TSchema> => {
+  assertSizeAllowed(input);
   const cleanInput = removeUnstorableCharacters(input);
   try {
     return schema.validateSync(cleanInput, {
       abortEarly: false,
       stripUnknown: true,
+      disableStackTrace: true,
     });
   } catch (error) {
     throw new InvalidInputError(getFieldErrors(error));
