@@ -1,0 +1,38 @@
+import {Screen} from '../../components/Screen';
+import {Text} from '../../components/Text';
+import {useRouteParams} from '../../navigation/hooks';
+import {UnloadedState} from '../contests/UnloadedState';
+import {useContest} from '../contests/useContest';
+import {ContestRules} from './ContestRules';
+import {ExitButton} from './ExitButton';
+import {OrganizerActions} from './OrganizerActions';
+
+export const ContestDetails = () => {
+  const {contestId} = useRouteParams<'ContestDetails'>();
+  const {contest, details, error, refetch} = useContest(contestId);
+
+  if (!contest) {
+    return (
+      <Screen>
+        <UnloadedState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Text variant="heading" role="heading">
+        {contest.name}
+      </Text>
+      {contest.role === 'organizer' && (
+        <OrganizerActions
+          contest={contest}
+          memberCount={details?.memberCount}
+        />
+      )}
+      <ContestRules contest={contest} details={details} />
+      {contest.role !== null && (
+        <ExitButton contestId={contestId} contestRole={contest.role} />
+      )}
+    </Screen>
+  );
+};

@@ -1,0 +1,60 @@
+import type {ContestDetails} from '@tailspan/core/contests/contest';
+import {useIntl} from 'react-intl';
+import {contestsApi} from '../../api/contestsApi';
+import {SearchInput} from '../../components/forms/SearchInput';
+import {EmptyState} from '../../components/states/EmptyState';
+import {ContestRow} from './ContestRow';
+import {messages} from './messages';
+import {NoMatches} from './NoMatches';
+import {PagedList} from './PagedList';
+import {useNowMs} from './useNowMs';
+import {useSearchText} from './useSearchText';
+
+const getContestId = ({id}: ContestDetails) => id;
+
+export const PublicContests = () => {
+  const intl = useIntl();
+  const nowMs = useNowMs();
+  const {searchText, setSearchText, search} = useSearchText();
+  const query = contestsApi.useListPublicContestsInfiniteQuery({search});
+
+  const formatCaption = ({role, memberCount, organizerName}: ContestDetails) =>
+    [
+      ...(role ? [intl.formatMessage(messages.joined)] : []),
+      intl.formatMessage(messages.anglerCount, {count: memberCount}),
+      organizerName,
+    ].join(' · ');
+
+  return (
+    <>
+      <SearchInput
+        label={intl.formatMessage(messages.search)}
+        value={searchText}
+        onChangeText={setSearchText}
+      />
+      <PagedList
+        query={query}
+        getKey={getContestId}
+        renderItem={contest => (
+          <ContestRow
+            contest={contest}
+            caption={formatCaption(contest)}
+            nowMs={nowMs}
+          />
+        )}
+        initialItemCount={7}
+        emptyState={
+          search ? (
+            <NoMatches />
+          ) : (
+            <EmptyState
+              icon="global"
+              title={intl.formatMessage(messages.publicEmptyTitle)}
+              message={intl.formatMessage(messages.publicEmptyMessage)}
+            />
+          )
+        }
+      />
+    </>
+  );
+};

@@ -1,0 +1,5 @@
+interface FollowButtonProps {
+  anglerId: string;
+}
+
+export const FollowButton = (_props: FollowButtonProps) => null;

@@ -1,0 +1,151 @@
+import {
+  LEADERBOARD_POLL_INTERVAL_MS,
+  type LeaderboardRow,
+} from '@tailspan/core/contests/leaderboard';
+import {getContestPhase} from '@tailspan/core/contests/phase';
+import {useIntl} from 'react-intl';
+import {contestsApi} from '../../api/contestsApi';
+import {Banner} from '../../components/Banner';
+import {IconButton} from '../../components/IconButton';
+import {Screen} from '../../components/Screen';
+import {EmptyState} from '../../components/states/EmptyState';
+import {useIsScreenVisible} from '../../helpers/useRefetchWhenVisible';
+import {commonMessages} from '../../i18n/commonMessages';
+import {useAppNavigation, useRouteParams} from '../../navigation/hooks';
+import {TopBar} from '../../navigation/TopBar';
+import {useAccountContext} from '../../session/hooks';
+import {messages as detailsMessages} from '../contest-details/messages';
+import {contestErrorMessages} from '../contests/errorMessages';
+import {PagedList} from '../contests/PagedList';
+import {UnloadedState} from '../contests/UnloadedState';
+import {useContest} from '../contests/useContest';
+import {useNowMs} from '../contests/useNowMs';
+import {JoinButton} from './JoinButton';
+import {LeaderboardHeader} from './LeaderboardHeader';
+import {messages} from './messages';
+import {PinnedFooter} from './PinnedFooter';
+import {StandingRow} from './StandingRow';
+
+const getAnglerId = ({anglerId}: LeaderboardRow) => anglerId;
+
+const UnavailableContest = () => {
+  const intl = useIntl();
+  const navigation = useAppNavigation();
+  return (
+    <Screen>
+      <TopBar />
+      <EmptyState
+        icon="stop"
+        title={intl.formatMessage(messages.unavailableTitle)}
+        message={intl.formatMessage(contestErrorMessages.contest_not_found)}
+        action={{
+          label: intl.formatMessage(commonMessages.back),
+          onPress: navigation.goBack,
+        }}
+      />
+    </Screen>
+  );
+};
+
+export const Leaderboard = () => {
+  const intl = useIntl();
+  const navigation = useAppNavigation();
+  const nowMs = useNowMs();
+  const isVisible = useIsScreenVisible();
+  const {accountId} = useAccountContext();
+  const {contestId} = useRouteParams<'Leaderboard'>();
+  const {contest, error, refetch} = useContest(contestId);
+  const query = contestsApi.useGetLeaderboardInfiniteQuery(contestId, {
+    pollingInterval: isVisible ? LEADERBOARD_POLL_INTERVAL_MS : 0,
+    refetchOnMountOrArgChange: true,
+  });
+
+  if (query.error?.code === 'contest_not_found') {
+    return <UnavailableContest />;
+  }
+  if (!contest) {
+    return (
+      <Screen>
+        <UnloadedState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+
+  const firstPage = query.data?.pages[0];
+  const phase = getContestPhase(contest, nowMs);
+
+  const renderRow = (row: LeaderboardRow, testID = 'leaderboard-row') => (
+    <StandingRow
+      contestId={contestId}
+      scoring={(firstPage ?? contest).scoring}
+      maxCounted={contest.maxCounted}
+      row={row}
+      isOwn={row.anglerId === accountId}
+      testID={testID}
+    />
+  );
+
+  const renderOwnPosition = () => {
+    if (firstPage?.ownRow) {
+      return renderRow(firstPage.ownRow, 'own-row');
+    }
+    if (phase === 'closed') {
+      return null;
+    }
+    if (contest.role === null) {
+      return <JoinButton contestId={contestId} onJoined={refetch} />;
+    }
+    return firstPage && phase !== 'upcoming' ? (
+      <Banner
+        icon="trophy"
+        message={intl.formatMessage(messages.notRanked)}
+        action={{
+          label: intl.formatMessage(messages.openJournal),
+          onPress: () => navigation.popTo('Tabs', {screen: 'Journal'}),
+        }}
+      />
+    ) : null;
+  };
+
+  const emptyState =
+    phase === 'closed' ? (
+      <EmptyState
+        icon="trophy"
+        title={intl.formatMessage(messages.closedEmptyTitle)}
+      />
+    ) : (
+      <EmptyState
+        icon="trophy"
+        title={intl.formatMessage(messages.emptyTitle)}
+        message={intl.formatMessage(messages.emptyMessage)}
+      />
+    );
+
+  return (
+    <Screen scrollable={false}>
+      <TopBar title={contest.name}>
+        <IconButton
+          icon="ellipsis"
+          color="white"
+          label={intl.formatMessage(detailsMessages.title)}
+          onPress={() => navigation.navigate('ContestDetails', {contestId})}
+        />
+      </TopBar>
+      <PagedList
+        query={query}
+        getKey={getAnglerId}
+        renderItem={renderRow}
+        initialItemCount={11}
+        header={
+          <LeaderboardHeader
+            contest={contest}
+            firstPage={firstPage}
+            nowMs={nowMs}
+          />
+        }
+        emptyState={emptyState}
+      />
+      <PinnedFooter>{renderOwnPosition()}</PinnedFooter>
+    </Screen>
+  );
+};
