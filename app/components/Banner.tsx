@@ -1,4 +1,4 @@
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {
   MIN_TARGET_SIZE,
   PAGE_MARGIN,
@@ -51,10 +51,18 @@ interface BannerProps {
   message: string;
   tone?: BannerTone;
   icon?: IconName;
+  /** Shows a spinner in place of the icon. */
+  loading?: boolean;
   action?: {label: string; onPress: () => void};
 }
 
-export const Banner = ({message, tone = 'info', icon, action}: BannerProps) => {
+export const Banner = ({
+  message,
+  tone = 'info',
+  icon,
+  loading,
+  action,
+}: BannerProps) => {
   const colors = useColors();
   const {fill, content, defaultIcon} = TONES[tone];
   return (
@@ -63,7 +71,11 @@ export const Banner = ({message, tone = 'info', icon, action}: BannerProps) => {
       aria-live="polite"
       style={[styles.banner, {backgroundColor: colors[fill]}]}>
       <View style={styles.body}>
-        <Icon name={icon ?? defaultIcon} color={content} size={20} />
+        {loading ? (
+          <ActivityIndicator color={colors[content]} aria-hidden />
+        ) : (
+          <Icon name={icon ?? defaultIcon} color={content} size={20} />
+        )}
         <Text color={content} style={styles.message}>
           {message}
         </Text>

@@ -1,9 +1,11 @@
 import type {PropsWithChildren} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {Icon, type IconName} from './Icon';
 import {Text} from './Text';
 
 const styles = StyleSheet.create({
   grid: {flexDirection: 'row', flexWrap: 'wrap', rowGap: 12},
+  label: {flexDirection: 'row', alignItems: 'center', gap: 4},
   figure: {minWidth: '50%', maxWidth: '100%', paddingRight: 8},
 });
 
@@ -12,15 +14,20 @@ interface FigureProps {
   value: string;
   /** Smaller text after the value, such as a tolerance. */
   suffix?: string;
+  /** Follows the label. */
+  icon?: IconName;
   testID?: string;
 }
 
 /** A labelled measurement in large tabular digits. */
-export const Figure = ({label, value, suffix, testID}: FigureProps) => (
+export const Figure = ({label, value, suffix, icon, testID}: FigureProps) => (
   <View accessible style={styles.figure} testID={testID}>
-    <Text variant="caption" color="secondaryText">
-      {label}
-    </Text>
+    <View style={styles.label}>
+      <Text variant="caption" color="secondaryText">
+        {label}
+      </Text>
+      {icon && <Icon name={icon} color="secondaryText" size={13} />}
+    </View>
     <Text variant="figure" maxFontSizeMultiplier={1.5}>
       {value}
       {suffix !== undefined && (

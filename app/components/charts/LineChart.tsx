@@ -6,6 +6,8 @@ import {CHART_HEIGHT, useChartTheme} from './useChartTheme';
 interface LineChartProps {
   /** Sorted by x. A null y leaves a gap in the line. */
   points: {x: number; y: number | null}[];
+  /** Defaults to the range of the points. */
+  yRange?: {min: number; max: number};
   formatX: (x: number) => string;
   formatY: (y: number) => string;
   /** A summary of the data for screen readers. */
@@ -14,6 +16,7 @@ interface LineChartProps {
 
 export const LineChart = ({
   points,
+  yRange,
   formatX,
   formatY,
   accessibilityLabel,
@@ -36,7 +39,7 @@ export const LineChart = ({
           showDots={false}
           showHorizontalGridLines
           labelStrategy="skip"
-          yDomain={{includeZero: false, nice: true}}
+          yDomain={{includeZero: false, nice: true, ...yRange}}
           formatXLabel={x => formatX(Number(x))}
           formatYLabel={formatY}
         />

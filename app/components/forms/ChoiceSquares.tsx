@@ -23,14 +23,14 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     paddingVertical: 16,
     borderWidth: 2,
     borderRadius: CORNER_RADIUS,
     borderColor: colors.accent,
   },
   selectedSquare: {backgroundColor: colors.accent},
-  label: {fontSize: 15, lineHeight: 20, maxWidth: '100%'},
+  label: {fontSize: 14, lineHeight: 18, maxWidth: '100%'},
   checkMark: {position: 'absolute', top: 2, right: 2},
 }));
 

@@ -5,7 +5,7 @@ import {Text} from '../Text';
 const styles = StyleSheet.create({
   section: {gap: 12},
   header: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  titles: {flex: 1},
+  titles: {flex: 1, gap: 2},
 });
 
 interface SectionProps {

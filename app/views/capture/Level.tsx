@@ -1,3 +1,4 @@
+import {MAX_LEVEL_TILT_DEGREES} from '@tailspan/core/measuring/limits';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
@@ -11,12 +12,14 @@ import {Text} from '../../components/Text';
 import {useDevice} from '../../device/useDevice';
 import {fixedColors} from '../../helpers/theme';
 import {messages} from './messages';
-import {getTilt, MAX_LEVEL_TILT_DEGREES} from './tilt';
+import {getTilt} from './tilt';
 
 const VIAL_SIZE = 56;
 const BUBBLE_SIZE = 14;
-// The bubble moves one point per degree, so it leaves the target ring at the tilt limit.
-const TARGET_SIZE = BUBBLE_SIZE + 2 * MAX_LEVEL_TILT_DEGREES;
+const POINTS_PER_DEGREE = 1.5;
+// The bubble touches the target ring at the tilt limit.
+const TARGET_SIZE =
+  BUBBLE_SIZE + 2 * MAX_LEVEL_TILT_DEGREES * POINTS_PER_DEGREE;
 const MAX_BUBBLE_OFFSET = 18;
 
 const createCircleStyle = (size: number) => ({
@@ -67,7 +70,10 @@ export const Level = () => {
 
   const bubbleStyle = useAnimatedStyle(() => {
     const {x, y} = tilt.get() ?? {x: 0, y: 0};
-    const scale = Math.min(1, MAX_BUBBLE_OFFSET / Math.hypot(x, y));
+    const scale = Math.min(
+      POINTS_PER_DEGREE,
+      MAX_BUBBLE_OFFSET / Math.hypot(x, y),
+    );
     return {transform: [{translateX: x * scale}, {translateY: y * scale}]};
   });
 

@@ -31,8 +31,7 @@ export const messages = defineMessages({
   },
   noMarker: {
     id: 'capture.noMarker',
-    defaultMessage:
-      'No marker registered. Your catch is measured once you add one.',
+    defaultMessage: 'No marker registered. You can add one after.',
   },
   register: {id: 'capture.register', defaultMessage: 'Register'},
   locationOff: {

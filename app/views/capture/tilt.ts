@@ -1,8 +1,5 @@
 import type {GravityVector} from '../../device/motion';
 
-/** A ball gives no tilt correction, and 5° of tilt changes a length by about 2%. */
-export const MAX_LEVEL_TILT_DEGREES = 5;
-
 /** The direction of the phone's higher side, in degrees, with x to the right and y downward. */
 export interface Tilt {
   x: number;

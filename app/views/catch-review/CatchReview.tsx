@@ -37,7 +37,7 @@ export const CatchReview = () => {
           {fish.status === 'measured' && <ReviewResults fish={fish} />}
           {(fish.status === 'pending' || fish.status === 'measuring') &&
             !fish.refusal && (
-              <Text color="secondaryText" centered>
+              <Text color="secondaryText">
                 {intl.formatMessage(messages.storedOnPhone)}
               </Text>
             )}

@@ -1,6 +1,5 @@
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
-import {LoadingState} from '../../components/states/LoadingState';
 import {useAsyncAction} from '../../helpers/useAsyncAction';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {commonMessages} from '../../i18n/commonMessages';
@@ -64,6 +63,6 @@ export const CatchStatus = ({fish}: CatchProps) => {
       message={intl.formatMessage(messages.queued)}
     />
   ) : (
-    <LoadingState message={intl.formatMessage(messages.measuring)} />
+    <Banner loading message={intl.formatMessage(messages.measuring)} />
   );
 };

@@ -79,8 +79,8 @@ export const MeasurementOverlay = ({
       <Svg {...frame}>
         {lines.map(({color, pathData}) => (
           <G key={color} fill="none" strokeLinejoin="round">
-            <Path d={pathData} stroke={fixedColors.scrim} strokeWidth={2.5} />
-            <Path d={pathData} stroke={color} strokeWidth={1.25} />
+            <Path d={pathData} stroke={fixedColors.scrim} strokeWidth={3} />
+            <Path d={pathData} stroke={color} strokeWidth={1.75} />
           </G>
         ))}
       </Svg>

@@ -12,8 +12,13 @@ import {commonMessages} from '../../i18n/commonMessages';
 import {messages} from './messages';
 
 const styles = StyleSheet.create({
-  badge: {minHeight: MIN_TARGET_SIZE, gap: 4},
-  row: {flexDirection: 'row', alignItems: 'center', gap: 8},
+  badge: {
+    minHeight: MIN_TARGET_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'flex-end',
+    gap: 4,
+  },
 });
 
 export const VerifiedBadge = () => {
@@ -24,18 +29,18 @@ export const VerifiedBadge = () => {
 
   return (
     <>
-      <Touchable onPress={() => setIsDialogOpen(true)} style={styles.badge}>
-        <Text variant="caption" color="secondaryText">
-          {intl.formatMessage(messages.verifiedCaption)}
-        </Text>
-        <View style={styles.row}>
+      <Touchable
+        aria-label={intl.formatMessage(messages.verifiedTitle)}
+        onPress={() => setIsDialogOpen(true)}
+        style={styles.badge}>
+        <View>
           <Chip tone="verified" icon="safety-certificate" label={label} />
-          <Icon name="info-circle" color="secondaryText" size={18} />
         </View>
+        <Icon name="info-circle" color="secondaryText" size={18} />
       </Touchable>
       {isDialogOpen && (
         <Dialog
-          title={label}
+          title={intl.formatMessage(messages.verifiedTitle)}
           message={intl.formatMessage(messages.verifiedExplanation)}
           onClose={closeDialog}>
           <Button

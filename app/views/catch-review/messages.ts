@@ -35,9 +35,9 @@ export const messages = defineMessages({
   weight: {id: 'catchReview.weight', defaultMessage: 'Estimated weight'},
   girthLabel: {id: 'catchReview.girthLabel', defaultMessage: 'Girth {girth}'},
   verified: {id: 'catchReview.verified', defaultMessage: 'Verified'},
-  verifiedCaption: {
-    id: 'catchReview.verifiedCaption',
-    defaultMessage: 'Length and girth',
+  verifiedTitle: {
+    id: 'catchReview.verifiedTitle',
+    defaultMessage: 'Verified length and girth',
   },
   verifiedExplanation: {
     id: 'catchReview.verifiedExplanation',

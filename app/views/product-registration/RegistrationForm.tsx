@@ -79,8 +79,9 @@ export const RegistrationForm = ({
   return (
     <FormikProvider value={form}>
       <Screen footer={footer}>
-        <HowToGuide />
-        <Section title={intl.formatMessage(messages.markerTitle)}>
+        <Section
+          title={intl.formatMessage(messages.markerTitle)}
+          description={intl.formatMessage(messages.markerDescription)}>
           <ChoiceSquares
             label={intl.formatMessage(messages.markerTitle)}
             choices={[
@@ -116,6 +117,7 @@ export const RegistrationForm = ({
             onPress={() => setIsSheetOpen(true)}
           />
         </Section>
+        <HowToGuide />
       </Screen>
       {isSheetOpen && (
         <NewMarkerSheet

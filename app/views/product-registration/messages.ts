@@ -25,6 +25,10 @@ export const messages = defineMessages({
     id: 'productRegistration.markerTitle',
     defaultMessage: 'Your marker',
   },
+  markerDescription: {
+    id: 'productRegistration.markerDescription',
+    defaultMessage: 'A ball or bar of known size gives each photo its scale.',
+  },
   ball: {id: 'productRegistration.ball', defaultMessage: 'Ball'},
   bar: {id: 'productRegistration.bar', defaultMessage: 'Bar'},
   serial: {id: 'productRegistration.serial', defaultMessage: 'Serial'},

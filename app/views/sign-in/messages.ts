@@ -5,7 +5,7 @@ export const messages = defineMessages({
   appName: {id: 'signIn.appName', defaultMessage: 'Tailspan'},
   tagline: {
     id: 'signIn.tagline',
-    defaultMessage: 'One photo measures the fish. Then let it go.',
+    defaultMessage: 'Measure it with a photo. Let it go.',
   },
   formTitle: {
     id: 'signIn.formTitle',
@@ -14,7 +14,7 @@ export const messages = defineMessages({
   email: {id: 'signIn.email', defaultMessage: 'Email'},
   emailHint: {
     id: 'signIn.emailHint',
-    defaultMessage: 'We’ll send you a one-time link. No password needed.',
+    defaultMessage: 'No password: we’ll send you a one-time link.',
   },
   sendLink: {id: 'signIn.sendLink', defaultMessage: 'Send the link'},
   usePhone: {id: 'signIn.usePhone', defaultMessage: 'Sign in by phone'},

@@ -25,13 +25,14 @@ export const PersonalBests = ({bests}: PersonalBestsProps) => {
 
   const columns: TableColumn[] = [
     {title: intl.formatMessage(messages.species), flex: 2},
-    {title: intl.formatMessage(messages.longest), align: 'right'},
+    {title: intl.formatMessage(messages.longest), flex: 1.2, align: 'right'},
     {title: intl.formatMessage(messages.ofRecord), align: 'right'},
   ];
+  // A source starts with its publication, before the first comma.
   const sources = new Set(
     bests.flatMap(
       ({speciesCode}) =>
-        speciesByCode.get(speciesCode)?.recordLengthSource ?? [],
+        speciesByCode.get(speciesCode)?.recordLengthSource?.split(',')[0] ?? [],
     ),
   );
 
