@@ -4,6 +4,9 @@ export const MAX_LENGTH_MM = 3000;
 /** The marker's length (a ball's diameter) as a fraction of the frame's long side. */
 export const MIN_MARKER_FRAME_FRACTION = 0.01;
 
+/** A ball shows no tilt, so its tolerance assumes a phone that is this close to level. */
+export const MAX_LEVEL_TILT_DEGREES = 3;
+
 /** The app downscales photos to this long side, and the server measures at it. */
 export const PICTURE_LONG_SIDE_PX = 2048;
 

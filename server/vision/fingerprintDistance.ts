@@ -6,7 +6,7 @@ export const PICTURE_HASH_BIT_COUNT = 512;
 export const FISH_HASH_BIT_COUNT = 256;
 
 /** Up to this picture distance, one is a re-encoded, resized, mirrored or turned copy of the other. */
-export const SAME_PICTURE_MAX_DISTANCE = 48;
+export const SAME_PICTURE_MAX_DISTANCE = 64;
 
 /** Up to this fish distance, one is a cropped copy of the other, or a second shot of the same pose. */
 export const LOOK_ALIKE_MAX_DISTANCE = 64;

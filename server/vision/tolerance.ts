@@ -12,8 +12,11 @@ const MARKER_SIZE_TOLERANCES: Record<MarkerModel, number> = {
 const MIDLINE_TOLERANCE = 0.01;
 const MIDLINE_TOLERANCE_PX = 3;
 
+/** The distortion that a phone's own correction leaves. */
+const LENS_TOLERANCE = 0.004;
+
 /** How far from level with the fish's midline an angler is assumed to hold the marker. */
-const PLANE_OFFSET_TOLERANCE_MM = 7;
+const PLANE_OFFSET_TOLERANCE_MM = 5;
 
 export interface ToleranceFactors {
   lengthMm: number;
@@ -38,6 +41,7 @@ export const getToleranceMm = ({
     Math.hypot(
       scaleTolerance,
       MARKER_SIZE_TOLERANCES[markerModel],
+      LENS_TOLERANCE,
       MIDLINE_TOLERANCE,
       MIDLINE_TOLERANCE_PX / lengthPx,
       PLANE_OFFSET_TOLERANCE_MM / cameraDistanceMm,

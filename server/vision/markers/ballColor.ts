@@ -3,10 +3,13 @@ import type {Color} from '../media/rgbImage';
 
 /** The hues, in degrees, that a ball shows between warm evening light and blue shade. */
 const HUE_RANGES: Record<BallModel, [min: number, max: number]> = {
-  ball40: [17, 42],
+  ball40: [17, 47],
   ball67: [54, 110],
 };
 const HUE_FALLOFF_DEGREES = 14;
+
+/** Under 1, so that a yellow ball still stands out from skin, clay and red wood. */
+const PANEL_WEIGHT = 0.6;
 
 const MAX_OUTSIDE_RATIO = 0.8;
 const SCORE_NOISE = 4;
@@ -57,10 +60,9 @@ export const scoreSurfaceColor = (
   green: number,
   blue: number,
 ): number => {
-  const isOrangePanel =
-    model === 'ball67' && red > 1.5 * green && red > 1.5 * blue;
+  const isOrangePanel = model === 'ball67' && red > 1.5 * Math.max(green, blue);
   return isOrangePanel
-    ? red - Math.max(green, blue)
+    ? PANEL_WEIGHT * (red - Math.max(green, blue))
     : scoreBallColor(model, red, green, blue);
 };
 

@@ -1,5 +1,6 @@
 import type {BallModel} from '@tailspan/core/markers/markerModels';
 import {type Color, isInsideImage, sampleColor} from '../media/rgbImage';
+import {getMean} from '../statistics';
 import type {Point, RgbImage} from '../types';
 import {isSurfaceBoundary} from './ballColor';
 import {type Ellipse, getPolarPoint, getRadiusAt, listAngles} from './ellipse';
@@ -10,8 +11,8 @@ export const RIM_RAY_COUNT = 120;
 const PROFILE_REACH_STEPS = 8;
 const GRADIENT_SPAN_STEPS = 2;
 
-/** Discounts changes of brightness alone, which the ground's own texture is full of. */
-const BRIGHTNESS_DISCOUNT = 0.5;
+/** Keeps the noise of nearly black pixels out of the square root. */
+const LEVEL_OFFSET = 10;
 
 /** A peak this far from the fitted outline counts half. */
 const HALF_RANK_STEPS = 3;
@@ -38,16 +39,16 @@ const sampleArc = (
   return sum;
 };
 
+/** Compares square roots, on which a ball's own shading pulls its edge inward less than on raw levels. */
 const getColorDistance = (left: Color, right: Color): number => {
-  const [red, green, blue] = [
-    left[0] - right[0],
-    left[1] - right[1],
-    left[2] - right[2],
-  ];
-  const gray = (BRIGHTNESS_DISCOUNT * (red + green + blue)) / 3;
-  return Math.sqrt(
-    (red - gray) ** 2 + (green - gray) ** 2 + (blue - gray) ** 2,
-  );
+  let sum = 0;
+  for (let channel = 0; channel < 3; channel++) {
+    sum +=
+      (Math.sqrt(left[channel] + LEVEL_OFFSET) -
+        Math.sqrt(right[channel] + LEVEL_OFFSET)) **
+      2;
+  }
+  return Math.sqrt(sum);
 };
 
 /** Returns where the colour changes fastest, in fractional steps from the profile's middle. */
@@ -106,4 +107,31 @@ export const findRimPoints = (
     const point = getPolarPoint(ellipse.centre, angle, radius + offset * step);
     return isInsideImage(image, point) ? point : [];
   });
+};
+
+/** Returns the deviation of the Gaussian blur that would make a sharp rim as soft as this one. */
+export const measureRimBlurPx = (image: RgbImage, ellipse: Ellipse): number => {
+  const reachPx = Math.ceil(Math.max(3, 0.15 * ellipse.radius));
+  const profile = Array.from({length: 2 * reachPx + 1}, (_, index): Color => {
+    const ring = listAngles(RIM_RAY_COUNT).map(angle =>
+      sampleColor(
+        image,
+        getPolarPoint(
+          ellipse.centre,
+          angle,
+          getRadiusAt(ellipse, angle) + index - reachPx,
+        ),
+      ),
+    );
+    const getChannelMean = (channel: number): number =>
+      getMean(ring.map(color => color[channel]));
+    return [getChannelMean(0), getChannelMean(1), getChannelMean(2)];
+  });
+  const slopes = profile
+    .slice(1)
+    .map((color, index) => getColorDistance(profile[index], color));
+  return (
+    getColorDistance(profile[0], profile[2 * reachPx]) /
+    (Math.sqrt(2 * Math.PI) * Math.max(...slopes))
+  );
 };

@@ -12,8 +12,8 @@ import {
 } from './ellipse';
 import {getNominalFocalLengthPx} from './markerDetection';
 
-/** Multiples of the nominal focal length: the main camera, a telephoto and a wide lens. */
-const FOCAL_LENGTH_FACTORS = [1, 3, 0.7];
+/** Multiples of the main camera's stretch: itself, a telephoto, a wide lens, and one with barrel distortion. */
+const STRETCH_FACTORS = [1, 0, 2, -1];
 
 const MIN_CONSENSUS_SUPPORT = 0.35;
 const MIN_RIM_POINT_COUNT = 50;
@@ -45,13 +45,15 @@ export const fitBallOutline = (
   model: BallModel,
   candidate: Circle,
 ): BallOutline | null => {
-  const stretches = FOCAL_LENGTH_FACTORS.map(factor =>
-    predictSphereStretch(
-      candidate.centre,
-      {x: image.width / 2, y: image.height / 2},
-      factor * getNominalFocalLengthPx(image),
-    ),
+  const {x, y} = predictSphereStretch(
+    candidate.centre,
+    {x: image.width / 2, y: image.height / 2},
+    getNominalFocalLengthPx(image),
   );
+  const stretches = STRETCH_FACTORS.map(factor => ({
+    x: factor * x,
+    y: factor * y,
+  }));
   const firstVote = findConsensusEllipse(image, model, candidate, stretches);
   if (firstVote.support < MIN_CONSENSUS_SUPPORT) {
     return null;

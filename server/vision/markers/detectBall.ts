@@ -1,10 +1,12 @@
 import type {BallModel} from '@tailspan/core/markers/markerModels';
+import {MAX_LEVEL_TILT_DEGREES} from '@tailspan/core/measuring/limits';
 import {getDistance} from '../geometry';
 import {sampleColor} from '../media/rgbImage';
 import {getMedian} from '../statistics';
 import type {RgbImage} from '../types';
 import {type Circle, findBallCandidates, MIN_RADIUS_PX} from './ballCandidates';
 import {getSaturation, scoreBallColor} from './ballColor';
+import {measureRimBlurPx} from './ballEdges';
 import {type BallOutline, fitBallOutline} from './ballOutline';
 import {
   getMinorRadius,
@@ -15,39 +17,56 @@ import {
 import {getNominalFocalLengthPx, type MarkerDetection} from './markerDetection';
 
 /** Skin and wood share the orange ball's hue, so it has to be the more vivid of the two. */
-const MIN_FACE_COLORS: Record<BallModel, {score: number; saturation: number}> =
-  {
-    ball40: {score: 70, saturation: 0.58},
-    ball67: {score: 50, saturation: 0.36},
-  };
+const FACE_THRESHOLDS: Record<
+  BallModel,
+  {minSaturation: number; vividScore: number}
+> = {
+  ball40: {minSaturation: 0.58, vividScore: 70},
+  ball67: {minSaturation: 0.36, vividScore: 50},
+};
+const MIN_FACE_SCORE = 35;
 const FACE_RING_FRACTIONS = [0.25, 0.5, 0.7, 0.85];
 
 const MIN_RIM_COVERAGE = 0.62;
-const CLEAR_RIM_COVERAGE = 0.85;
+const CLEAR_RIM_COVERAGE = 0.8;
 const OUTLINE_POINT_COUNT = 32;
 
-const DIAMETER_TOLERANCE_PX = 0.8;
+/** The error of the diameter for each pixel of blur, which mixes a ball's shading into its edge. */
+const BLUR_TOLERANCE = 0.7;
 /** The relative error of the diameter for each unit of rim coverage under CLEAR_RIM_COVERAGE. */
-const HIDDEN_RIM_TOLERANCE = 0.15;
-/** A ball shows no tilt, so the phone is assumed square to the fish within 3°. */
-const TILT_TOLERANCE_RADIANS = (3 * Math.PI) / 180;
+const HIDDEN_RIM_TOLERANCE = 0.2;
+const TILT_TOLERANCE_RADIANS = (MAX_LEVEL_TILT_DEGREES * Math.PI) / 180;
 
-const hasBallColor = (
+/** A ball in deep shade needs a clearer rim than a vivid one. Returns null for a face of the wrong colour. */
+const getRequiredCoverage = (
   image: RgbImage,
   model: BallModel,
   {centre, radius}: Circle,
-): boolean => {
+): number | null => {
   const colors = FACE_RING_FRACTIONS.flatMap(fraction =>
     listAngles(24).map(angle =>
       sampleColor(image, getPolarPoint(centre, angle, fraction * radius)),
     ),
   );
-  return (
-    getMedian(colors.map(color => scoreBallColor(model, ...color))) >=
-      MIN_FACE_COLORS[model].score &&
-    getMedian(colors.map(getSaturation)) >= MIN_FACE_COLORS[model].saturation
-  );
+  const {minSaturation, vividScore} = FACE_THRESHOLDS[model];
+  const score = getMedian(colors.map(color => scoreBallColor(model, ...color)));
+  if (
+    score < MIN_FACE_SCORE ||
+    getMedian(colors.map(getSaturation)) < minSaturation
+  ) {
+    return null;
+  }
+  return score < vividScore ? CLEAR_RIM_COVERAGE : MIN_RIM_COVERAGE;
 };
+
+const isBall = (
+  image: RgbImage,
+  model: BallModel,
+  outline: BallOutline,
+): boolean =>
+  outline.radius >= MIN_RADIUS_PX &&
+  outline.rimCoverage >=
+    (getRequiredCoverage(image, model, outline) ?? Infinity);
 
 const isOverlapping = (left: Circle, right: Circle): boolean =>
   getDistance(left.centre, right.centre) < Math.max(left.radius, right.radius);
@@ -65,17 +84,12 @@ const findBalls = async (
   for (const candidate of await findBallCandidates(image, model)) {
     if (
       hasClearerOutline(candidate, CLEAR_RIM_COVERAGE) ||
-      !hasBallColor(image, model, candidate)
+      getRequiredCoverage(image, model, candidate) === null
     ) {
       continue;
     }
     const outline = fitBallOutline(image, model, candidate);
-    if (
-      outline &&
-      outline.radius >= MIN_RADIUS_PX &&
-      outline.rimCoverage >= MIN_RIM_COVERAGE &&
-      hasBallColor(image, model, outline)
-    ) {
+    if (outline && isBall(image, model, outline)) {
       outlines.push(outline);
     }
   }
@@ -97,6 +111,7 @@ export const detectBall = async (
     return null;
   }
   const sizePx = 2 * getMinorRadius(ball);
+  const blurPx = measureRimBlurPx(image, ball);
   const mmPerPixel = diameterMm / sizePx;
   return {
     centre: ball.centre,
@@ -107,7 +122,7 @@ export const detectBall = async (
     mapToPlane: ({x, y}) => ({x: x * mmPerPixel, y: y * mmPerPixel}),
     getScaleTolerance: pixel =>
       Math.hypot(
-        DIAMETER_TOLERANCE_PX / sizePx,
+        (BLUR_TOLERANCE * blurPx) / sizePx,
         HIDDEN_RIM_TOLERANCE *
           Math.max(0, CLEAR_RIM_COVERAGE - ball.rimCoverage),
         (TILT_TOLERANCE_RADIANS * getDistance(ball.centre, pixel)) /
