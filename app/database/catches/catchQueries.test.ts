@@ -113,6 +113,14 @@ test.each<[CatchFilter, string[]]>([
   expect(await listIds(filter)).toEqual(expectedIds);
 });
 
+test('a summary has the aspect ratio of the measured picture', async () => {
+  const overlayGeometry: any = {width: 1536, height: 2048};
+  await seedCatches(database, [{overlayGeometry}]);
+  expect(await fetchCatchSummaries(database)).toMatchObject([
+    {pictureAspectRatio: 0.75},
+  ]);
+});
+
 test('a date filter uses the day at the place of capture', async () => {
   const capturedAt = '2026-06-02T03:00:00Z';
   await seedCatches(database, [

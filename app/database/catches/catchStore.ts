@@ -22,10 +22,14 @@ const getSyncState = (storedCatch: StoredCatch): CatchSyncState => {
   return storedCatch.status === 'measuring' ? 'measuring' : 'synced';
 };
 
+const getAspectRatio = ({overlayGeometry}: StoredCatch): number | null =>
+  overlayGeometry && overlayGeometry.width / overlayGeometry.height;
+
 const toLocalCatch = (storedCatch: StoredCatch): LocalCatch => ({
   ...storedCatch,
   syncState: getSyncState(storedCatch),
   needsSpecies: needsSpecies(storedCatch),
+  pictureAspectRatio: getAspectRatio(storedCatch),
 });
 
 const toSummaryRow = (localCatch: LocalCatch) => ({

@@ -35,6 +35,8 @@ export interface StoredCatch
 export interface LocalCatch extends StoredCatch {
   syncState: CatchSyncState;
   needsSpecies: boolean;
+  /** Width divided by height; null until the catch is measured. */
+  pictureAspectRatio: number | null;
 }
 
 export const SUMMARY_FIELDS = [
@@ -57,6 +59,7 @@ export const SUMMARY_FIELDS = [
   'speciesEditedByUser',
   'needsSpecies',
   'isSaved',
+  'pictureAspectRatio',
   'pictureFileName',
   'thumbnailFileName',
 ] as const;
