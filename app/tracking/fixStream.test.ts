@@ -70,6 +70,26 @@ test('the last fix of a watch that lost its signal is not reused', async () => {
   expect(await currentFix).toBeNull();
 });
 
+test.each([-300_000, 300_000])(
+  'live fixes that are %i ms off the phone clock are restamped',
+  async skewMs => {
+    const currentFix = stream.getCurrentFix();
+    emitFix({t: Date.now() + skewMs});
+    jest.advanceTimersByTime(1000);
+    emitFix({t: Date.now() + skewMs});
+
+    expect(await currentFix).toMatchObject({t: Date.now()});
+  },
+);
+
+test('a burst of old fixes is not taken for a wrong clock', () => {
+  const listener = jest.fn();
+  stream.watchFixes(listener);
+  [60_000, 59_000, 58_000].forEach(ageMs => emitFix({t: Date.now() - ageMs}));
+
+  expect(listener).not.toHaveBeenCalled();
+});
+
 test('a watch recovers from an error', () => {
   const listener = jest.fn();
   stream.watchFixes(listener);

@@ -1,11 +1,15 @@
 import {
   filter,
   firstValueFrom,
+  map,
+  mergeMap,
   Observable,
+  pairwise,
   reduce,
   ReplaySubject,
   retry,
   share,
+  startWith,
   takeUntil,
   takeWhile,
   timer,
@@ -22,6 +26,31 @@ const MAX_ACCURACY_M = 500;
 const selectMoreAccurate = (best: LocationFix | null, fix: LocationFix) =>
   best && best.accuracyM <= fix.accuracyM ? best : fix;
 
+interface ReceivedFix {
+  fix: LocationFix;
+  /** By the phone's clock, on arrival. */
+  ageMs: number;
+}
+
+/**
+ * Android stamps fixes with satellite time, so on a phone whose clock is wrong
+ * they all look stale. Live fixes keep a constant age; cached ones do not.
+ */
+const correctClockSkew = ([
+  previous,
+  current,
+]: (ReceivedFix | null)[]): LocationFix[] => {
+  if (current && Math.abs(current.ageMs) <= MAX_FIX_AGE_MS) {
+    return [current.fix];
+  }
+  const isLive =
+    previous &&
+    current &&
+    Math.abs(current.ageMs - previous.ageMs) <
+      Math.min(MAX_FIX_AGE_MS, current.fix.t - previous.fix.t) / 2;
+  return isLive ? [{...current.fix, t: current.fix.t + current.ageMs}] : [];
+};
+
 /**
  * Shares one subscription to platformFixes among all callers, and resubscribes
  * after an error, so that recording recovers when location is switched back on.
@@ -32,6 +61,10 @@ export const shareFixStream = (
   const freshFixes = platformFixes.pipe(
     retry({delay: WATCH_RETRY_DELAY_MS}),
     filter(isValidFix),
+    map(fix => ({fix, ageMs: Date.now() - fix.t})),
+    startWith(null),
+    pairwise(),
+    mergeMap(correctClockSkew),
     share({connector: () => new ReplaySubject<LocationFix>(1)}),
     filter(fix => Date.now() - fix.t <= MAX_FIX_AGE_MS),
   );

@@ -11,12 +11,16 @@ import {useDevice} from '../../device/useDevice';
 import {
   CORNER_RADIUS,
   createStylesHook,
+  MIN_TARGET_SIZE,
   useIsDarkTheme,
 } from '../../helpers/theme';
 import {messages} from './messages';
 import type {MapViewport} from './useMapViewport';
 
 export const MAP_CONTROL_MARGIN = 8;
+
+const MIN_HEIGHT_FOR_CONTROL_COLUMN =
+  3 * MIN_TARGET_SIZE + 2 * MAP_CONTROL_MARGIN;
 
 const useStyles = createStylesHook(colors => ({
   frame: {overflow: 'hidden', backgroundColor: colors.surface},
@@ -30,6 +34,7 @@ const useStyles = createStylesHook(colors => ({
     borderColor: colors.divider,
     backgroundColor: colors.background,
   },
+  controlRow: {flexDirection: 'row'},
 }));
 
 interface MapFrameProps
@@ -71,7 +76,12 @@ export const MapFrame = ({
         />
       )}
       {isInteractive && (
-        <View style={styles.controls}>
+        <View
+          style={[
+            styles.controls,
+            viewport.size.height < MIN_HEIGHT_FOR_CONTROL_COLUMN &&
+              styles.controlRow,
+          ]}>
           <IconButton
             icon="plus"
             label={intl.formatMessage(messages.zoomIn)}

@@ -27,7 +27,11 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: fixedColors.white,
   },
-  start: {backgroundColor: fixedColors.verified},
+  start: {
+    borderWidth: 4,
+    borderColor: fixedColors.verified,
+    backgroundColor: fixedColors.white,
+  },
   current: {backgroundColor: fixedColors.recording},
   end: {borderRadius: 2, backgroundColor: fixedColors.black},
 });

@@ -8,8 +8,8 @@ import type {JournalFilter} from '../../store/journalFilter';
 import {getBounds, hasOverlap, type WorldBounds} from './cameraGeometry';
 
 const ROUTE_WIDTH = 4;
-/** Native maps slow down with more lines than this. */
-export const MAX_DRAWN_ROUTE_COUNT = 40;
+/** Bounds the number of vertices that the map has to draw. */
+const MAX_DRAWN_ROUTE_COUNT = 40;
 
 export interface TripRoute {
   id: string;

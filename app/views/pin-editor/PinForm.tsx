@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: MAP_CONTROL_MARGIN,
     left: MAP_CONTROL_MARGIN,
-    maxWidth: '75%',
+    maxWidth: '52%',
     pointerEvents: 'none',
   },
   fields: {flexDirection: 'row', gap: PAGE_MARGIN, padding: PAGE_MARGIN},

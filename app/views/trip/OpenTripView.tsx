@@ -25,7 +25,7 @@ const STATUS_CHIPS: Record<RecordingStatus, Omit<ChipProps, 'label'>> = {
 };
 
 const styles = StyleSheet.create({
-  map: {flexGrow: 1, minHeight: 168},
+  map: {flexGrow: 1, minHeight: 132},
   status: {
     position: 'absolute',
     top: MAP_CONTROL_MARGIN,
