@@ -1,4 +1,3 @@
-import {once} from 'node:events';
 import {Logger} from '@nestjs/common';
 import {startApplication, stopApplication} from './application';
 import {describeError} from './logging/describeError';
@@ -6,6 +5,10 @@ import {readSettings, type Settings} from './settings/settings';
 import type {Measurer} from './vision/measurer';
 
 type MeasurerFactory = (settings: Settings) => Measurer;
+
+/** The listeners stay, because Ctrl-C arrives twice under npm: from the terminal and from npm. */
+const waitForStopSignal = (): Promise<unknown> =>
+  new Promise(resolve => process.on('SIGTERM', resolve).on('SIGINT', resolve));
 
 const runUntilSignal = async (createMeasurer: MeasurerFactory) => {
   const logger = new Logger('Server');
@@ -19,7 +22,7 @@ const runUntilSignal = async (createMeasurer: MeasurerFactory) => {
   });
   logger.log(`Role ${settings.ROLE} is listening on port ${settings.PORT}`);
 
-  await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
+  await waitForStopSignal();
   logger.log('Shutting down');
   await stopApplication(app);
   await measurer.close();

@@ -29,24 +29,28 @@ const replaceDatabaseName = (databaseUrl: string, name: string): string => {
   return url.href;
 };
 
-/** Runs one statement on a connection of its own. */
-export const queryDatabase = async <TRow>(
+export const runWithConnection = async <TResult>(
   databaseUrl: string,
-  sql: string,
-  parameters?: unknown[],
-): Promise<TRow[]> => {
+  operation: (client: Client) => Promise<TResult>,
+): Promise<TResult> => {
   const client = new Client({connectionString: databaseUrl});
   await client.connect().catch(error => {
     throw getErrorCode(error) === UNKNOWN_DATABASE
       ? error
       : new DatabaseUnavailableError(databaseUrl, error);
   });
-  try {
-    return (await client.query(sql, parameters)).rows;
-  } finally {
-    await client.end();
-  }
+  return operation(client).finally(() => client.end());
 };
+
+export const queryDatabase = <TRow>(
+  databaseUrl: string,
+  sql: string,
+  parameters?: unknown[],
+): Promise<TRow[]> =>
+  runWithConnection(
+    databaseUrl,
+    async client => (await client.query(sql, parameters)).rows,
+  );
 
 const createDatabase = async (databaseUrl: string): Promise<void> => {
   await queryDatabase(

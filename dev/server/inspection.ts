@@ -1,6 +1,6 @@
 import {readdir} from 'node:fs/promises';
 import path from 'node:path';
-import {queryDatabase} from './database';
+import {queryDatabase, runWithConnection} from './database';
 import type {DevServices} from './devServices';
 import {waitUntil} from './waitUntil';
 
@@ -21,13 +21,14 @@ export const waitForJobs = async (
   {databaseUrl}: Pick<DevServices, 'databaseUrl'>,
   timeoutMs?: number,
 ): Promise<void> => {
-  await waitUntil(async () => {
-    const dueJobs = await queryDatabase(
-      databaseUrl,
-      'SELECT 1 FROM graphile_worker.jobs WHERE run_at <= now() LIMIT 1',
-    );
-    return dueJobs.length === 0;
-  }, timeoutMs);
+  await runWithConnection(databaseUrl, client =>
+    waitUntil(async () => {
+      const {rowCount} = await client.query(
+        'SELECT 1 FROM graphile_worker.jobs WHERE run_at <= now() LIMIT 1',
+      );
+      return rowCount === 0;
+    }, timeoutMs),
+  );
 };
 
 /** Makes every delayed job due now, as if its delay had passed, and waits for the jobs. */

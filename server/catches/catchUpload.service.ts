@@ -89,7 +89,6 @@ export class CatchUploadService {
   async uploadCatch(userId: string, request: Request): Promise<string> {
     // Taken before the body arrives, so that a slow upload does not look like a slow clock.
     const startedAt = Date.now();
-    await this.rateLimiter.consume(UPLOADS_PER_USER, userId);
     return this.temporaryFiles.runWithTemporaryPath(async filePath => {
       const {sentAt, capturedAt, ...metadata} = await receiveUpload(
         request,
@@ -100,6 +99,7 @@ export class CatchUploadService {
         if (await isAlreadyUploaded(manager, userId, metadata.id)) {
           return;
         }
+        await this.rateLimiter.consume(UPLOADS_PER_USER, userId);
         const product = await getProduct(manager, userId, metadata.productId);
         const {mediaType, contentType} = await inspectUpload(filePath);
         await this.storeCatch(filePath, {

@@ -41,6 +41,15 @@ const listAllFiles = async () => {
 const countTemporaryFiles = async () =>
   (await listFiles(server.temporaryDirectory)).length;
 
+const openUploadRequest = () =>
+  http.request(`${server.url}/catches`, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${angler.sessionToken}`,
+      'Content-Type': 'multipart/form-data; boundary=x',
+    },
+  });
+
 /** Runs the action between the next upload's file write and its transaction. */
 const runAfterNextWrite = (action: () => Promise<unknown>) => {
   const store = server.app.get(MediaStore);
@@ -174,14 +183,16 @@ describe('bad uploads', () => {
     );
   });
 
+  test('a declared size over the limit is refused before the body is sent', async () => {
+    const request = openUploadRequest();
+    request.setHeader('Content-Length', 2 * MAX_UPLOAD_BYTES).flushHeaders();
+    const [response] = await once(request, 'response');
+    request.destroy();
+    expect(response.statusCode).toBe(413);
+  });
+
   test('a connection lost mid-upload leaves no file', async () => {
-    const request = http.request(`${server.url}/catches`, {
-      method: 'POST',
-      headers: {
-        Authorization: `Bearer ${angler.sessionToken}`,
-        'Content-Type': 'multipart/form-data; boundary=x',
-      },
-    });
+    const request = openUploadRequest();
     request.write(
       '--x\r\nContent-Disposition: form-data; name="media"; filename="a"\r\n\r\nfirst bytes',
     );

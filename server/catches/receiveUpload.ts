@@ -16,6 +16,7 @@ import {inspectMedia, type MediaInfo} from '../vision/media/inspectMedia';
 import {MediaError, type MediaErrorCode} from '../vision/media/mediaError';
 
 const MAX_METADATA_BYTES = 32 * 1024;
+const MAX_REQUEST_BYTES = MAX_UPLOAD_BYTES + 2 * MAX_METADATA_BYTES;
 
 const MEDIA_ERROR_STATUSES: Record<MediaErrorCode, number> = {
   media_too_large: 413,
@@ -24,13 +25,16 @@ const MEDIA_ERROR_STATUSES: Record<MediaErrorCode, number> = {
   video_too_long: 422,
 };
 
+const createTooLargeException = () =>
+  new ApiException<CatchErrorCode>(
+    413,
+    'media_too_large',
+    `The file is larger than ${MAX_UPLOAD_BYTES / 1e6} MB.`,
+  );
+
 const throwMultipartError = (error: NodeJS.ErrnoException): never => {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
-    throw new ApiException<CatchErrorCode>(
-      413,
-      'media_too_large',
-      `The file is larger than ${MAX_UPLOAD_BYTES / 1e6} MB.`,
-    );
+    throw createTooLargeException();
   }
   // A failed system call, such as a write to a full disk, must stay a 5xx so that the phone retries.
   throw error.syscall
@@ -53,6 +57,9 @@ export const receiveUpload = async (
   request: Request,
   filePath: string,
 ): Promise<CatchUpload> => {
+  if (Number(request.headers['content-length']) > MAX_REQUEST_BYTES) {
+    throw createTooLargeException();
+  }
   const parseMultipart = multer({
     storage: multer.diskStorage({
       destination: path.dirname(filePath),

@@ -14,7 +14,12 @@ import {
 const CONNECT_TIMEOUT_MS = 5000;
 const IDLE_TIMEOUT_MS = 60_000;
 
-export const createS3Client = (settings: Settings): S3 =>
+type S3Settings = Pick<
+  Settings,
+  'S3_ENDPOINT' | 'S3_REGION' | 'S3_ACCESS_KEY_ID' | 'S3_SECRET_ACCESS_KEY'
+>;
+
+export const createS3Client = (settings: S3Settings): S3 =>
   new S3({
     endpoint: settings.S3_ENDPOINT,
     region: settings.S3_REGION,

@@ -1,5 +1,4 @@
 import os from 'node:os';
-import path from 'node:path';
 import {type InferType, number, object, string, ValidationError} from 'yup';
 
 const MIN_SECRET_LENGTH = 32;
@@ -73,7 +72,7 @@ const settingsSchema = object({
   WEATHER_API_KEY: string(),
 
   MEDIA_DIRECTORY: string().default('.data/media'),
-  TEMPORARY_DIRECTORY: string().default(path.join(os.tmpdir(), 'tailspan')),
+  TEMPORARY_DIRECTORY: string().default('.data/temporary'),
   S3_BUCKET: createDependentSchema('S3_ENDPOINT'),
   S3_ENDPOINT: httpUrlSchema,
   S3_REGION: string().default('us-east-1'),

@@ -14,8 +14,10 @@ export const lockUsers = async (
   manager: EntityManager,
   userIds: string[],
 ): Promise<void> => {
+  // The timeout frees the lock of a machine that vanishes without closing its connection.
   await manager.query(
-    'SELECT 1 FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE',
+    `SELECT set_config('idle_in_transaction_session_timeout', '30s', true)
+     FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`,
     [userIds],
   );
 };
