@@ -18,7 +18,10 @@ export const watchPreview = async (port: number, config: PreviewConfig) => {
       setupExitSignals: false,
       static: STATIC_DIRECTORIES,
       historyApiFallback: true,
-      client: {logging: 'warn', overlay: {warnings: false}},
+      client: {
+        logging: 'warn',
+        overlay: {warnings: false, runtimeErrors: false},
+      },
       setupMiddlewares: (middlewares, {app}) => {
         app?.get(PREVIEW_CONFIG_PATH, (_request, response) => {
           response.json(config);

@@ -31,6 +31,7 @@ export const PhoneSwitches = () => {
     <>
       <Section title="Camera">
         <CameraSourcePicker />
+        <p>The picture must show the marker that you registered.</p>
         <Select
           label="Phone angle"
           value={settings.tiltDegrees}
