@@ -27,11 +27,11 @@ const createCountSchema = (defaultValue: number) =>
     .min(1)
     .default(defaultValue);
 
-const createDependentSchema = (otherName: string) =>
-  string().when(otherName, ([otherValue], schema) =>
-    otherValue
-      ? schema.required(`\${path} is required with ${otherName}`)
-      : schema,
+const createDependentSchema = (otherName: string, schema = string()) =>
+  schema.test(
+    'dependent',
+    `\${path} is required with ${otherName}`,
+    (value, {parent}) => value !== undefined || !parent[otherName],
   );
 
 /** Like psql, falls back to the system's user name; node-postgres reads only $USER. */
@@ -74,7 +74,7 @@ const settingsSchema = object({
   MEDIA_DIRECTORY: string().default('.data/media'),
   TEMPORARY_DIRECTORY: string().default('.data/temporary'),
   S3_BUCKET: createDependentSchema('S3_ENDPOINT'),
-  S3_ENDPOINT: httpUrlSchema,
+  S3_ENDPOINT: createDependentSchema('S3_BUCKET', httpUrlSchema),
   S3_REGION: string().default('us-east-1'),
   S3_ACCESS_KEY_ID: createDependentSchema('S3_BUCKET'),
   S3_SECRET_ACCESS_KEY: createDependentSchema('S3_BUCKET'),
