@@ -10,8 +10,8 @@ export const CameraSourcePicker = () => {
   const selectSource = ({target: {value}}: ChangeEvent<HTMLSelectElement>) => {
     if (value === 'choose-file') {
       fileInput.current?.click();
-    } else if (value === 'webcam') {
-      updatePreviewSettings({cameraSource: {kind: 'webcam'}});
+    } else if (value === 'automatic' || value === 'webcam') {
+      updatePreviewSettings({cameraSource: {kind: value}});
     } else {
       updatePreviewSettings({
         cameraSource: {kind: 'sample', fileName: value},
@@ -37,6 +37,7 @@ export const CameraSourcePicker = () => {
             : cameraSource.kind
         }
         onChange={selectSource}>
+        <option value="automatic">Bass with my marker</option>
         {CAMERA_SAMPLES.map(({fileName, title}) => (
           <option key={fileName} value={fileName}>
             {title}

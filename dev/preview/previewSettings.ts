@@ -1,6 +1,5 @@
 import type {PermissionName} from '../../app/device/permissions';
 import type {Unsubscribe} from '../../app/device/subscription';
-import {SAMPLES} from '../samples/samples';
 
 const STORAGE_KEY = 'preview/settings';
 
@@ -11,7 +10,8 @@ export type CameraSource =
 
 /** The state of the simulated phone, shared by the panel and the app's frame. */
 export interface PreviewSettings {
-  cameraSource: CameraSource;
+  /** `automatic` is the first sample that shows the angler's active marker. */
+  cameraSource: CameraSource | {kind: 'automatic'};
   /** The permissions whose prompts the simulated user refuses. */
   refusedPermissions: PermissionName[];
   requestedPermissions: PermissionName[];
@@ -23,7 +23,7 @@ export interface PreviewSettings {
 }
 
 const DEFAULT_SETTINGS: PreviewSettings = {
-  cameraSource: {kind: 'sample', fileName: SAMPLES[0].fileName},
+  cameraSource: {kind: 'automatic'},
   // A browser cannot record in the background.
   refusedPermissions: ['backgroundLocation'],
   requestedPermissions: [],

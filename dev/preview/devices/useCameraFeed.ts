@@ -1,21 +1,19 @@
 import {useEffect, useEffectEvent, useState} from 'react';
 import {openCameraSource} from '../cameraSource';
-import {getPreviewSettings, watchPreviewSetting} from '../previewSettings';
 import {createCameraFeed, type CameraFeed} from './cameraFeed';
+import {useCameraSource} from './useCameraSource';
 
 /** Returns the feed of the selected source, or null while it loads or is inactive. */
 export const useCameraFeed = (
   isActive: boolean,
   onError?: (error: Error) => void,
 ): CameraFeed | null => {
-  const [source, setSource] = useState(getPreviewSettings().cameraSource);
+  const source = useCameraSource();
   const [feed, setFeed] = useState<CameraFeed | null>(null);
   const reportError = useEffectEvent((error: Error) => onError?.(error));
 
-  useEffect(() => watchPreviewSetting('cameraSource', setSource), []);
-
   useEffect(() => {
-    if (!isActive) {
+    if (!isActive || !source) {
       return;
     }
     let isCancelled = false;

@@ -30,6 +30,11 @@ body {
   flex-direction: column;
 }
 
+/* React Navigation's titles name system-ui before Roboto. */
+[style*='system-ui'] {
+  font-family: Roboto, sans-serif !important;
+}
+
 /* A phone's scroll indicators take no width. */
 div {
   scrollbar-width: none;
