@@ -14,6 +14,8 @@ export interface OutboxReport {
   waitingCount: number;
   /** Set when the pass was abandoned because the API is out of reach. */
   blockingFailure: ApiFailure | null;
+  /** The last failure of an item that is still to be retried. */
+  itemFailure: ApiFailure | null;
   /** Time until the earliest retry, or null if no item is backing off. */
   retryDelayMs: number | null;
 }
@@ -36,6 +38,7 @@ export const createOutboxSender = (resources: AccountResources) => {
   const operations = features.flatMap(feature => feature.operations ?? []);
   /** Items that get one attempt whatever their backoff. */
   const expeditedIds = new Set<string>();
+  const lastFailures = new WeakMap<OutboxItemModel, ApiFailure>();
 
   const getRemainingBackoffMs = ({nextAttemptAt}: OutboxItemModel): number => {
     const remainingMs = nextAttemptAt - clock.now();
@@ -93,7 +96,9 @@ export const createOutboxSender = (resources: AccountResources) => {
           }),
         );
       }
-      return toApiFailure(error);
+      const failure = toApiFailure(error);
+      lastFailures.set(item, failure);
+      return failure;
     }
   };
 
@@ -134,15 +139,18 @@ export const createOutboxSender = (resources: AccountResources) => {
       }
     }
 
-    const retryDelaysMs = groupBySubject(
+    const itemsToRetry = groupBySubject(
       items.filter(({syncStatus}) => syncStatus !== 'deleted'),
     )
       .filter(([{subjectId}]) => !waitingSubjectIds.has(subjectId))
-      .map(([firstItem]) => getRemainingBackoffMs(firstItem));
+      .map(([firstItem]) => firstItem);
+    const retryDelaysMs = itemsToRetry.map(getRemainingBackoffMs);
+    const failures = itemsToRetry.flatMap(item => lastFailures.get(item) ?? []);
     return {
       sentCount,
       waitingCount: waitingSubjectIds.size,
       blockingFailure,
+      itemFailure: failures[0] ?? null,
       retryDelayMs:
         retryDelaysMs.length > 0 ? Math.min(...retryDelaysMs) : null,
     };

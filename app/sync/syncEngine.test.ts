@@ -50,6 +50,20 @@ test.each(['drop_request', 'captive_portal', 408, 429, 500, 503] as const)(
   },
 );
 
+test('the status reports a failed upload until it succeeds, although downloads work', async () => {
+  const {phone} = fixture;
+  const {status} = phone.context.sync;
+  phone.network.chooseFault = route => route === UPLOAD && 503;
+  await fixture.capture();
+  phone.network.chooseFault = undefined;
+
+  await fixture.capture();
+  expect(status.value.lastFailure).toMatchObject({statusCode: 503});
+
+  await phone.advanceTime(30 * SECOND_MS);
+  expect(status.value.lastFailure).toBeNull();
+});
+
 test('the backoff survives a restart', async () => {
   const {phone} = fixture;
   const catchId = await captureUntilHourlyBackoff();

@@ -13,7 +13,7 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** False on a new phone until the whole journal has been downloaded once. */
   hasDownloaded: boolean;
-  /** Why the last sync did not complete, or null if it did. */
+  /** Why the last download failed or an outbox item is backing off; otherwise null. */
   lastFailure: ApiFailure | null;
 }
 
@@ -85,7 +85,11 @@ export const startSyncEngine = async (
       }
       nextDelayMs = Math.min(nextDelayMs, await pollSchedule.takeNextDelayMs());
       pictureDownloader.downloadMissingPictures();
-      updateStatus({isSyncing: false, hasDownloaded: true, lastFailure: null});
+      updateStatus({
+        isSyncing: false,
+        hasDownloaded: true,
+        lastFailure: report.itemFailure,
+      });
     } catch (error) {
       failureCount += 1;
       // Items that this run did not reach are due now, but retrying at once would spin.
