@@ -53,6 +53,23 @@ test('an upload fails as a network error after 20 s without progress', async () 
   await expect(upload).rejects.toMatchObject({kind: 'network'});
 });
 
+test('a download from the API sends its headers and the session token', async () => {
+  const {client, transfer} = createControlledClient();
+  const headers = {'Accept-Language': 'es'};
+
+  const download = client.downloadFile('/bar.pdf', {
+    fileName: 'bar.pdf',
+    headers,
+  });
+  transfer.resolve({status: 200});
+  await download;
+
+  expect(transfer.request.headers).toEqual({
+    ...headers,
+    Authorization: 'Bearer secret',
+  });
+});
+
 test('a signed URL gets no session token', async () => {
   const {client, transfer} = createControlledClient();
 

@@ -16,7 +16,10 @@ type FileUpload = Pick<
   UploadRequest,
   'fields' | 'fileFieldName' | 'fileName' | 'mimeType'
 >;
-type FileDownload = Pick<DownloadRequest, 'fileName' | 'onProgress'>;
+type FileDownload = Pick<
+  DownloadRequest,
+  'fileName' | 'headers' | 'onProgress'
+>;
 type TransferControls = Required<
   Pick<DownloadRequest, 'signal' | 'onProgress'>
 >;
@@ -107,7 +110,11 @@ export const createTransferClient = (
 
     downloadFile: async (apiPath, request) => {
       const url = apiUrl + apiPath;
-      const {status} = await download({...request, url, headers});
+      const {status} = await download({
+        ...request,
+        url,
+        headers: {...request.headers, ...headers},
+      });
       assertApiSuccess(status, null);
     },
 

@@ -32,7 +32,8 @@ export interface Session {
   getClient(): AxiosInstance;
   /** Opens the stored session, without a connection. Never rejects. */
   restore(): Promise<void>;
-  requestEmailLink(email: string): Promise<void>;
+  /** `locale` selects the language of the email. */
+  requestEmailLink(email: string, locale?: string): Promise<void>;
   /** `units` applies only if the link creates the account. */
   verifyEmailLink(token: string, units?: UnitSystem): Promise<SignInResult>;
   signIn(result: SignInResult): Promise<void>;
@@ -150,8 +151,12 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
     state,
     getClient: () => account?.context.client ?? anonymousClient,
     restore: () => runExclusively(restore),
-    requestEmailLink: async email => {
-      await anonymousClient.post('/auth/email-link', {email});
+    requestEmailLink: async (email, locale) => {
+      await anonymousClient.post(
+        '/auth/email-link',
+        {email},
+        {headers: {'Accept-Language': locale}},
+      );
     },
     verifyEmailLink: async (token, units) => {
       const {data} = await anonymousClient.post<SignInResult>('/auth/verify', {
