@@ -20,6 +20,9 @@ const MIN_CENTRE_SCORE = 35;
 const MIN_RING_CONTRAST = 8;
 const MAX_CANDIDATE_COUNT = 10;
 
+/** Textured ground gives many thousands of weak rings; those far below the best of their size are dropped. */
+const MIN_FRACTION_OF_BEST_SCORE = 0.6;
+
 export interface Circle {
   centre: Point;
   radius: number;
@@ -120,6 +123,7 @@ const findRings = (
   const toImageCoordinate = (value: number): number =>
     (value - RING_MARGIN_PX + 0.5) * scale - 0.5;
   const candidates: Candidate[] = [];
+  let bestScore = 0;
   for (let y = RING_MARGIN_PX; y < height - RING_MARGIN_PX; y++) {
     for (let x = RING_MARGIN_PX; x < width - RING_MARGIN_PX; x++) {
       const index = y * width + x;
@@ -127,13 +131,16 @@ const findRings = (
         data[index] < MIN_CENTRE_SCORE
           ? 0
           : scoreRing(data, index, innerOffsets, outerOffsets);
-      if (score > 0) {
+      if (score > MIN_FRACTION_OF_BEST_SCORE * bestScore) {
+        bestScore = Math.max(bestScore, score);
         const centre = {x: toImageCoordinate(x), y: toImageCoordinate(y)};
         candidates.push({centre, radius: radius * scale, score});
       }
     }
   }
-  return candidates;
+  return candidates.filter(
+    ({score}) => score > MIN_FRACTION_OF_BEST_SCORE * bestScore,
+  );
 };
 
 const isSameDisc = (left: Circle, right: Circle): boolean =>

@@ -69,7 +69,12 @@ export const probeVideo = async (filePath: string): Promise<VideoStream> => {
   const stream = streams.at(0);
   // An edit list marks the packets outside a trimmed clip as discarded.
   const frames = packets.filter(({flags}) => !flags.includes('D'));
-  if (!stream?.width || !stream.height || frames.length === 0) {
+  if (
+    !stream?.width ||
+    !stream.height ||
+    !stream.duration ||
+    frames.length === 0
+  ) {
     throw new MediaError('unreadable_media', 'The video has no frames.');
   }
   if (!SUPPORTED_CODECS.includes(stream.codec_name ?? '')) {

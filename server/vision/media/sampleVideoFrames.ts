@@ -1,4 +1,7 @@
-import {PICTURE_LONG_SIDE_PX} from '@tailspan/core/measuring/limits';
+import {
+  MAX_VIDEO_FRAME_PIXELS,
+  PICTURE_LONG_SIDE_PX,
+} from '@tailspan/core/measuring/limits';
 import type {RgbImage} from '../types';
 import {getInputArguments, runFfmpegProgram} from './ffmpeg';
 import {MediaError} from './mediaError';
@@ -39,6 +42,8 @@ export const sampleVideoFrames = async (
   ];
   const pixels = await runFfmpegProgram('ffmpeg', [
     '-nostdin',
+    // A stream can switch to larger frames than its header states.
+    ...['-max_pixels', String(MAX_VIDEO_FRAME_PIXELS)],
     // Keyframes are a video's sharpest frames, and each decodes without the others.
     ...[
       '-skip_frame',
