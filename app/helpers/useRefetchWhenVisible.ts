@@ -13,7 +13,11 @@ export const useIsScreenVisible = (): boolean => {
   return useIsFocused() && isForeground;
 };
 
-/** Calls an RTK query's refetch when its screen becomes visible, and when connectivity changes there. */
+/**
+ * Refetches an RTK query when its screen becomes visible or connectivity changes.
+ * Call it after the query's hook in the same component: refetch throws until
+ * that hook's effect has run.
+ */
 export const useRefetchWhenVisible = (refetch: () => unknown): void => {
   const isVisible = useIsScreenVisible();
   const isOnline = useIsOnline();

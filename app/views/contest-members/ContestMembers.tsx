@@ -9,6 +9,7 @@ import {Screen} from '../../components/Screen';
 import {PAGE_MARGIN} from '../../helpers/theme';
 import {useAsyncAction} from '../../helpers/useAsyncAction';
 import {useDateFormat} from '../../helpers/useDateFormat';
+import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useRouteParams} from '../../navigation/hooks';
 import {contestErrorMessages} from '../contests/errorMessages';
@@ -33,6 +34,7 @@ export const ContestMembers = () => {
     contestId,
     search,
   });
+  useRefetchWhenVisible(query.refetch);
   const [requestRemoval] = contestsApi.useRemoveContestMemberMutation();
 
   const [removeMember] = useAsyncAction(

@@ -7,7 +7,6 @@ import {Button} from '../../components/Button';
 import {useColors} from '../../helpers/theme';
 import {useAsyncAction} from '../../helpers/useAsyncAction';
 import {useBottomPadding} from '../../helpers/useBottomPadding';
-import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {commonMessages} from '../../i18n/commonMessages';
 import {messages} from './messages';
 import {UnloadedState} from './UnloadedState';
@@ -51,7 +50,6 @@ export const PagedList = <Item,>({
   const bottomPadding = useBottomPadding();
   const {data, error, hasNextPage, fetchNextPage, refetch} = query;
   const [refresh, isRefreshing] = useAsyncAction(() => refetch());
-  useRefetchWhenVisible(refetch);
 
   // An item that moved between two requests can be on both pages.
   const items = useMemo(() => {

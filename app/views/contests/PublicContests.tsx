@@ -3,6 +3,7 @@ import {useIntl} from 'react-intl';
 import {contestsApi} from '../../api/contestsApi';
 import {SearchInput} from '../../components/forms/SearchInput';
 import {EmptyState} from '../../components/states/EmptyState';
+import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {ContestRow} from './ContestRow';
 import {messages} from './messages';
 import {NoMatches} from './NoMatches';
@@ -17,6 +18,7 @@ export const PublicContests = () => {
   const nowMs = useNowMs();
   const {searchText, setSearchText, search} = useSearchText();
   const query = contestsApi.useListPublicContestsInfiniteQuery({search});
+  useRefetchWhenVisible(query.refetch);
 
   const formatCaption = ({role, memberCount, organizerName}: ContestDetails) =>
     [

@@ -4,6 +4,7 @@ import {contestsApi} from '../../api/contestsApi';
 import {Banner} from '../../components/Banner';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {useRouteParams} from '../../navigation/hooks';
 import {PagedList} from '../contests/PagedList';
 import {FlaggedEntryItem} from './FlaggedEntryItem';
@@ -15,6 +16,7 @@ export const FlaggedEntries = () => {
   const intl = useIntl();
   const {contestId} = useRouteParams<'FlaggedEntries'>();
   const query = contestsApi.useListFlaggedEntriesInfiniteQuery(contestId);
+  useRefetchWhenVisible(query.refetch);
   const hasEntries = query.data?.pages.some(({items}) => items.length > 0);
 
   return (

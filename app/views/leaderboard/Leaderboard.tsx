@@ -9,7 +9,10 @@ import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
-import {useIsScreenVisible} from '../../helpers/useRefetchWhenVisible';
+import {
+  useIsScreenVisible,
+  useRefetchWhenVisible,
+} from '../../helpers/useRefetchWhenVisible';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useAppNavigation, useRouteParams} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
@@ -57,8 +60,8 @@ export const Leaderboard = () => {
   const {contest, error, refetch} = useContest(contestId);
   const query = contestsApi.useGetLeaderboardInfiniteQuery(contestId, {
     pollingInterval: isVisible ? LEADERBOARD_POLL_INTERVAL_MS : 0,
-    refetchOnMountOrArgChange: true,
   });
+  useRefetchWhenVisible(query.refetch);
 
   if (query.error?.code === 'contest_not_found') {
     return <UnavailableContest />;
