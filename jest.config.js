@@ -1,6 +1,10 @@
+const {availableParallelism} = require('node:os');
+
 const NATIVE_ADAPTER_DIRECTORY = '<rootDir>/app/device/native/';
 
 module.exports = {
+  // Each test server opens up to 14 connections, and PostgreSQL allows 100 by default.
+  maxWorkers: Math.min(4, availableParallelism()),
   testTimeout: 60_000,
   projects: [
     '<rootDir>/app',
