@@ -1,19 +1,18 @@
 import type {Page} from '@playwright/test';
 import {uploadSampleTrip} from '../../dev/replay/sampleTrip';
 import {expect, test} from '../support/fixtures';
+import {selectTab} from '../support/contestSteps';
 
 const SPOT = {lat: 45.348912, lon: -111.717234};
 const NEARBY_SPOT = {lat: 45.3502, lon: -111.7172};
 const DISTANT_SPOT = {lat: 46.8, lon: -113.9};
-
-const openMapTab = (page: Page) => page.getByRole('tab', {name: 'Map'}).click();
 
 const getPins = (page: Page) => page.getByRole('button', {name: /^Pin: /});
 
 test('check 11: the Map of an empty account says "No catches yet"', async ({
   page,
 }) => {
-  await openMapTab(page);
+  await selectTab(page, 'Map');
 
   await expect(
     page.getByRole('heading', {name: 'No catches yet', exact: true}),
@@ -26,7 +25,7 @@ test('a pin opens its catch, with its exact coordinates', async ({
 }) => {
   await angler.uploadCatch(SPOT);
   const {page} = await openPhone({angler});
-  await openMapTab(page);
+  await selectTab(page, 'Map');
 
   await getPins(page).click();
 
@@ -40,7 +39,7 @@ test('a cluster opens into its pins', async ({angler, openPhone}) => {
     [SPOT, NEARBY_SPOT, DISTANT_SPOT].map(spot => angler.uploadCatch(spot)),
   );
   const {page} = await openPhone({angler});
-  await openMapTab(page);
+  await selectTab(page, 'Map');
 
   await page.getByRole('button', {name: 'Group of 2 catches'}).click();
 
@@ -50,7 +49,7 @@ test('a cluster opens into its pins', async ({angler, openPhone}) => {
 test('catches from one spot open as a list', async ({angler, openPhone}) => {
   await Promise.all([SPOT, SPOT].map(spot => angler.uploadCatch(spot)));
   const {page} = await openPhone({angler});
-  await openMapTab(page);
+  await selectTab(page, 'Map');
 
   await page.getByRole('button', {name: 'Group of 2 catches'}).click();
 
@@ -63,7 +62,7 @@ test('"Fit map" brings back a pin that was dragged out of view', async ({
 }) => {
   await angler.uploadCatch(SPOT);
   const {page} = await openPhone({angler});
-  await openMapTab(page);
+  await selectTab(page, 'Map');
   const map = page.getByTestId('map');
   await map.dragTo(map, {
     sourcePosition: {x: 20, y: 200},
@@ -87,7 +86,7 @@ test("the Journal's filter applies to the pins", async ({
 
   await page.getByPlaceholder('Search').fill('popper');
   await expect(page.getByTestId('catch-tile')).toHaveCount(1);
-  await openMapTab(page);
+  await selectTab(page, 'Map');
 
   await expect(getPins(page)).toHaveCount(1);
 });
@@ -96,7 +95,7 @@ test('trip routes can be switched on', async ({angler, openPhone}) => {
   await angler.uploadCatch(SPOT);
   await uploadSampleTrip(angler.api);
   const {page} = await openPhone({angler});
-  await openMapTab(page);
+  await selectTab(page, 'Map');
   await expect(getPins(page)).toBeVisible();
   await expect(page.getByTestId('map-polyline')).toBeHidden();
 
@@ -109,7 +108,7 @@ test('offline, the Map lists the catches', async ({angler, openPhone}) => {
   await angler.uploadCatch(SPOT);
   const phone = await openPhone({angler});
   const {page} = phone;
-  await openMapTab(page);
+  await selectTab(page, 'Map');
   await expect(getPins(page)).toBeVisible();
 
   await phone.setOffline(true);

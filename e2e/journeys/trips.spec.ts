@@ -4,20 +4,15 @@ import {applyOffset} from '@tailspan/core/trips/coordinates';
 import {uploadSampleTrip} from '../../dev/replay/sampleTrip';
 import {getSamplePath} from '../../dev/samples/samplePath';
 import {expect, test} from '../support/fixtures';
+import {clickButton, selectTab} from '../support/contestSteps';
 
 const START = {lat: 45.0123, lon: -93.4567};
 const FOREGROUND_BANNER = 'records only while the app is open';
 
-const pressButton = (page: Page, name: string) =>
-  page.getByRole('button', {name, exact: true}).click();
-
-const openTripTab = (page: Page) =>
-  page.getByRole('tab', {name: 'Trip'}).click();
-
 const startTrip = async (page: Page) => {
-  await openTripTab(page);
-  await pressButton(page, 'Start trip');
-  await pressButton(page, 'Continue');
+  await selectTab(page, 'Trip');
+  await clickButton(page, 'Start trip');
+  await clickButton(page, 'Continue');
   await expect(
     page.getByRole('img', {name: 'Start of the route'}),
   ).toBeVisible();
@@ -69,9 +64,9 @@ test('without location a trip still starts, and says that it has no route', asyn
   phone,
 }) => {
   await phone.updateSettings({refusedPermissions: ['location']});
-  await openTripTab(page);
+  await selectTab(page, 'Trip');
 
-  await pressButton(page, 'Start trip');
+  await clickButton(page, 'Start trip');
 
   await expect(page.getByText('so there is no route')).toBeVisible();
 });
@@ -82,7 +77,7 @@ test('a trip goes on after the app is killed', async ({page, phone}) => {
   await expectDistance(page, 60);
 
   await phone.restartApp();
-  await openTripTab(page);
+  await selectTab(page, 'Trip');
   await expect(page.getByText('Recording', {exact: true})).toBeVisible();
   await moveNorth(page, 60, 120);
 
@@ -94,10 +89,10 @@ test('travel during a pause is not counted', async ({page}) => {
   await moveNorth(page, 0, 60);
   await expectDistance(page, 60);
 
-  await pressButton(page, 'Pause');
+  await clickButton(page, 'Pause');
   await expect(page.getByText('Paused')).toBeVisible();
   await moveNorth(page, 60, 100);
-  await pressButton(page, 'Resume');
+  await clickButton(page, 'Resume');
   await expect(page.getByText('Recording', {exact: true})).toBeVisible();
   await moveNorth(page, 100, 160);
 
@@ -114,12 +109,12 @@ test('an offline trip is saved with its catch, and syncs later', async ({
   await phone.setOffline(true);
   await startTrip(page);
   await phone.capturePhoto(getSamplePath('bass-ball40.jpg'));
-  await pressButton(page, 'Save');
-  await openTripTab(page);
+  await clickButton(page, 'Save');
+  await selectTab(page, 'Trip');
   await expect(page.getByTestId('trip-catch-count')).toHaveText('Catches1');
 
-  await pressButton(page, 'Stop');
-  await pressButton(page, 'Stop and save');
+  await clickButton(page, 'Stop');
+  await clickButton(page, 'Stop and save');
 
   await expect(page.getByRole('heading', {name: 'Trip Summary'})).toBeVisible();
   await expect(
@@ -134,12 +129,12 @@ test('an offline trip is saved with its catch, and syncs later', async ({
 test('a past trip is exported as GPX', async ({angler, openPhone}) => {
   const {points} = await uploadSampleTrip(angler.api);
   const {page} = await openPhone({angler});
-  await openTripTab(page);
+  await selectTab(page, 'Trip');
   await page.getByTestId('trip-row').click();
 
   const download = page.waitForEvent('download');
-  await pressButton(page, 'Export GPX');
-  await pressButton(page, 'Export');
+  await clickButton(page, 'Export GPX');
+  await clickButton(page, 'Export');
 
   const gpx = await readFile(await (await download).path(), 'utf8');
   expect(gpx.match(/<trkpt/g)).toHaveLength(points.length);
@@ -152,13 +147,13 @@ test('deleting a trip keeps its catch in the Journal', async ({
   const {trip} = await uploadSampleTrip(angler.api);
   await angler.uploadCatch({tripId: trip.id});
   const {page} = await openPhone({angler});
-  await openTripTab(page);
+  await selectTab(page, 'Trip');
   await page.getByTestId('trip-row').click();
 
-  await pressButton(page, 'Delete');
-  await pressButton(page, 'Delete trip');
+  await clickButton(page, 'Delete');
+  await clickButton(page, 'Delete trip');
 
   await expect(page.getByText('No trips yet')).toBeVisible();
-  await page.getByRole('tab', {name: 'Journal'}).click();
+  await selectTab(page, 'Journal');
   await expect(page.getByTestId('catch-tile')).toHaveCount(1);
 });
