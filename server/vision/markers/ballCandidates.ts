@@ -20,9 +20,6 @@ const MIN_CENTRE_SCORE = 35;
 const MIN_RING_CONTRAST = 8;
 const MAX_CANDIDATE_COUNT = 10;
 
-/** Textured ground gives many thousands of weak rings; those far below the best of their size are dropped. */
-const MIN_FRACTION_OF_BEST_SCORE = 0.6;
-
 export interface Circle {
   centre: Point;
   radius: number;
@@ -123,7 +120,6 @@ const findRings = (
   const toImageCoordinate = (value: number): number =>
     (value - RING_MARGIN_PX + 0.5) * scale - 0.5;
   const candidates: Candidate[] = [];
-  let bestScore = 0;
   for (let y = RING_MARGIN_PX; y < height - RING_MARGIN_PX; y++) {
     for (let x = RING_MARGIN_PX; x < width - RING_MARGIN_PX; x++) {
       const index = y * width + x;
@@ -131,16 +127,13 @@ const findRings = (
         data[index] < MIN_CENTRE_SCORE
           ? 0
           : scoreRing(data, index, innerOffsets, outerOffsets);
-      if (score > MIN_FRACTION_OF_BEST_SCORE * bestScore) {
-        bestScore = Math.max(bestScore, score);
+      if (score > 0) {
         const centre = {x: toImageCoordinate(x), y: toImageCoordinate(y)};
         candidates.push({centre, radius: radius * scale, score});
       }
     }
   }
-  return candidates.filter(
-    ({score}) => score > MIN_FRACTION_OF_BEST_SCORE * bestScore,
-  );
+  return candidates;
 };
 
 const isSameDisc = (left: Circle, right: Circle): boolean =>
@@ -148,17 +141,23 @@ const isSameDisc = (left: Circle, right: Circle): boolean =>
     Math.abs(left.radius - right.radius) <
   0.6 * Math.max(left.radius, right.radius);
 
+/** Scans for each next best, because textured ground gives too many candidates to sort quickly. */
 const selectDistinctCandidates = (candidates: Candidate[]): Circle[] => {
   const selected: Circle[] = [];
-  for (const candidate of candidates.toSorted(
-    (left, right) => right.score - left.score,
-  )) {
-    if (
-      selected.length < MAX_CANDIDATE_COUNT &&
-      !selected.some(circle => isSameDisc(circle, candidate))
-    ) {
-      selected.push(candidate);
+  while (selected.length < MAX_CANDIDATE_COUNT) {
+    let best: Candidate | undefined;
+    for (const candidate of candidates) {
+      if (
+        candidate.score > (best?.score ?? 0) &&
+        !selected.some(circle => isSameDisc(circle, candidate))
+      ) {
+        best = candidate;
+      }
     }
+    if (!best) {
+      break;
+    }
+    selected.push(best);
   }
   return selected;
 };
