@@ -1,7 +1,7 @@
 import type {Page} from '@playwright/test';
 import {uploadSampleTrip} from '../../dev/replay/sampleTrip';
 import {expect, test} from '../support/fixtures';
-import {selectTab} from '../support/contestSteps';
+import {selectTab} from '../support/steps';
 
 const SPOT = {lat: 45.348912, lon: -111.717234};
 const NEARBY_SPOT = {lat: 45.3502, lon: -111.7172};

@@ -4,7 +4,7 @@ import {applyOffset} from '@tailspan/core/trips/coordinates';
 import {uploadSampleTrip} from '../../dev/replay/sampleTrip';
 import {getSamplePath} from '../../dev/samples/samplePath';
 import {expect, test} from '../support/fixtures';
-import {clickButton, selectTab} from '../support/contestSteps';
+import {clickButton, selectTab} from '../support/steps';
 
 const START = {lat: 45.0123, lon: -93.4567};
 const FOREGROUND_BANNER = 'records only while the app is open';
