@@ -13,3 +13,10 @@ test('a phone without a supported language gets English', () => {
     locale: 'en',
   });
 });
+
+test("a chosen language overrides the phone's", () => {
+  expect(resolveLocale('es', ['en-US', 'es-MX'])).toEqual({
+    language: 'es',
+    locale: 'es-MX',
+  });
+});

@@ -1,4 +1,3 @@
-import type {Page} from '@playwright/test';
 import {DEFAULT_GIRTH_TO_DEPTH_RATIO} from '@tailspan/core/measuring/girth';
 import {getSamplePath} from '../../dev/samples/samplePath';
 import {SAMPLES} from '../../dev/samples/samples';

@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {fixedColors} from '../../helpers/theme';
 import {ToastOutlet} from './ToastProvider';
 
@@ -35,16 +36,18 @@ export const Overlay = ({
     animationType="fade"
     aria-label={label}
     onRequestClose={onClose}>
-    <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={onClose}
-        style={StyleSheet.absoluteFill}
-      />
-      {children}
-      {/* A modal is a separate window, which covers the app's own outlet. */}
-      <ToastOutlet />
-    </KeyboardAvoidingView>
+    {/* A modal is a separate window, with its own gesture root and toast outlet. */}
+    <GestureHandlerRootView>
+      <KeyboardAvoidingView behavior="padding" style={[styles.backdrop, style]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        {children}
+        <ToastOutlet />
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
   </Modal>
 );

@@ -11,7 +11,8 @@ import {messages} from '../messages';
 import {TILE_ASPECT_RATIO} from './PhotoTile';
 import {useZoomGesture} from './useZoomGesture';
 
-const MAX_WINDOW_HEIGHT_FRACTION = 0.42;
+/** The top bar, the figures below the picture, and the footer. */
+const RESERVED_HEIGHT = 370;
 
 const styles = StyleSheet.create({
   frame: {overflow: 'hidden', backgroundColor: fixedColors.black},
@@ -30,7 +31,7 @@ export const usePictureHeight = (aspectRatio = TILE_ASPECT_RATIO): number => {
   const window = useWindowDimensions();
   return Math.min(
     window.width / aspectRatio,
-    window.height * MAX_WINDOW_HEIGHT_FRACTION,
+    Math.max(window.height - RESERVED_HEIGHT, window.height / 3),
   );
 };
 

@@ -8,6 +8,7 @@ import {SearchInput} from '../forms/SearchInput';
 import {messages} from '../messages';
 import {CheckRow} from '../rows/CheckRow';
 import {EmptyState} from '../states/EmptyState';
+import {formatConfidence} from './formatConfidence';
 import {useSpeciesByCode} from './SpeciesProvider';
 
 const matchesSearch = (
@@ -57,7 +58,7 @@ export const SpeciesSearchList = ({
         value={
           confidence === undefined
             ? undefined
-            : intl.formatNumber(confidence, {style: 'percent'})
+            : formatConfidence(intl, confidence)
         }
         checked={selectedCodes.includes(species.code)}
         onPress={() => onPress(species.code)}

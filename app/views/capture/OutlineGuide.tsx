@@ -18,6 +18,7 @@ const MARKER_OUTLINES: Record<MarkerType, string> = {
 
 // The margin around the 200-unit fish makes the angler step back, which reduces perspective error.
 const VIEW_BOX = '-24 -64 248 248';
+const SIDEWAYS_SCALE = 1.25;
 
 const styles = StyleSheet.create({
   guide: {
@@ -39,7 +40,10 @@ export const OutlineGuide = ({markerType}: OutlineGuideProps) => {
     getUprightRotationDegrees(gravity.get()),
   );
   const rotationStyle = useAnimatedStyle(() => ({
-    transform: [{rotate: withTiming(`${rotation.get()}deg`)}],
+    transform: [
+      {rotate: withTiming(`${rotation.get()}deg`)},
+      {scale: withTiming(rotation.get() === 0 ? 1 : SIDEWAYS_SCALE)},
+    ],
   }));
   const outline = FISH_OUTLINE + MARKER_OUTLINES[markerType];
 

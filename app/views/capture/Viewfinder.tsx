@@ -23,7 +23,10 @@ import {useCapture} from './useCapture';
 
 const styles = StyleSheet.create({
   camera: {...StyleSheet.absoluteFill, justifyContent: 'center'},
+  // Clipped, so that large text cannot push the shutter off the screen.
+  notices: {flex: 1, overflow: 'hidden', pointerEvents: 'box-none'},
   hints: {
+    pointerEvents: 'none',
     flex: 1,
     alignItems: 'center',
     justifyContent: 'flex-end',
@@ -92,28 +95,30 @@ export const Viewfinder = ({
       <CaptureBar canClose={phase === 'idle'}>
         {product && phase === 'idle' && <ActiveMarker product={product} />}
       </CaptureBar>
-      {product === null && phase === 'idle' && (
-        <Banner
-          tone="warning"
-          message={intl.formatMessage(messages.noMarker)}
-          action={{
-            label: intl.formatMessage(messages.register),
-            onPress: () => navigation.navigate('ProductRegistration'),
-          }}
-        />
-      )}
-      {errorMessage && <Banner tone="error" message={errorMessage} />}
-      <View style={styles.hints}>
-        {locationPermission && !isLocationGranted && (
-          <View>
-            <Chip
-              icon="environment"
-              label={intl.formatMessage(messages.locationOff)}
-            />
-          </View>
+      <View style={styles.notices}>
+        {product === null && phase === 'idle' && (
+          <Banner
+            tone="warning"
+            message={intl.formatMessage(messages.noMarker)}
+            action={{
+              label: intl.formatMessage(messages.register),
+              onPress: () => navigation.navigate('ProductRegistration'),
+            }}
+          />
         )}
-        <View>
-          <Chip label={intl.formatMessage(messages.guide)} />
+        {errorMessage && <Banner tone="error" message={errorMessage} />}
+        <View style={styles.hints}>
+          {locationPermission && !isLocationGranted && (
+            <View>
+              <Chip
+                icon="environment"
+                label={intl.formatMessage(messages.locationOff)}
+              />
+            </View>
+          )}
+          <View>
+            <Chip label={intl.formatMessage(messages.guide)} />
+          </View>
         </View>
       </View>
       <View

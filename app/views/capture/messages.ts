@@ -31,7 +31,8 @@ export const messages = defineMessages({
   },
   noMarker: {
     id: 'capture.noMarker',
-    defaultMessage: 'No marker registered. You can add one after.',
+    defaultMessage:
+      'No marker registered. You can capture now and register later.',
   },
   register: {id: 'capture.register', defaultMessage: 'Register'},
   locationOff: {

@@ -68,9 +68,9 @@ const LoadedCatchDetail = ({fish}: CatchProps) => {
       {fish.needsSpecies && <SpeciesPicker fish={fish} />}
       <Measurements fish={fish} />
       <CatchFacts fish={fish} />
+      {fish.status !== 'failed' && <CatchEntries fish={fish} />}
       {fish.status === 'measured' && <CatchWeather fish={fish} />}
       <CatchLocation fish={fish} />
-      {fish.status !== 'failed' && <CatchEntries fish={fish} />}
     </CatchLayout>
   );
 };

@@ -1,6 +1,7 @@
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
+import {formatConfidence} from '../../components/species/formatConfidence';
 import {useSpeciesByCode} from '../../components/species/SpeciesProvider';
 import {useSpeciesName} from '../../helpers/useSpeciesName';
 import {commonMessages} from '../../i18n/commonMessages';
@@ -21,7 +22,7 @@ export const CatchSpecies = ({fish}: CatchProps) => {
   const source = fish.speciesEditedByUser
     ? intl.formatMessage(messages.chosenByAngler)
     : intl.formatMessage(reviewMessages.confidence, {
-        confidence: fish.speciesConfidence,
+        percent: formatConfidence(intl, fish.speciesConfidence ?? 0),
       });
 
   return (

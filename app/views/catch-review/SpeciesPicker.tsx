@@ -5,6 +5,7 @@ import {Section} from '../../components/forms/Section';
 import {CheckRow} from '../../components/rows/CheckRow';
 import {MenuRow} from '../../components/rows/MenuRow';
 import {RowGroup} from '../../components/rows/RowGroup';
+import {formatConfidence} from '../../components/species/formatConfidence';
 import {useSpeciesName} from '../../helpers/useSpeciesName';
 import type {CatchProps} from './CatchLoader';
 import {messages} from './messages';
@@ -23,7 +24,9 @@ export const SpeciesPicker = ({fish}: CatchProps) => {
   const choices = speciesCandidates.map(({code, confidence}) => ({
     value: code,
     label: getSpeciesName(code),
-    caption: intl.formatMessage(messages.confidence, {confidence}),
+    caption: intl.formatMessage(messages.confidence, {
+      percent: formatConfidence(intl, confidence),
+    }),
   }));
   const isOtherSpecies =
     speciesCode !== null &&

@@ -5,7 +5,6 @@ import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {Dialog} from '../../components/dialogs/Dialog';
 import {Icon} from '../../components/Icon';
-import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {MIN_TARGET_SIZE} from '../../helpers/theme';
 import {commonMessages} from '../../i18n/commonMessages';

@@ -47,7 +47,7 @@ export const messages = defineMessages({
   species: {id: 'catchReview.species', defaultMessage: 'Species'},
   confidence: {
     id: 'catchReview.confidence',
-    defaultMessage: '{confidence, number, percent} sure',
+    defaultMessage: '{percent} sure',
   },
   speciesRequired: {
     id: 'catchReview.speciesRequired',

@@ -15,6 +15,7 @@ import {CatchList} from './CatchList';
 import {FilterButton} from './FilterButton';
 import {JournalEmptyState} from './JournalEmptyState';
 import {NotesSearch} from './NotesSearch';
+import {UnsentBanner} from './UnsentBanner';
 
 export const Journal = () => {
   const intl = useIntl();
@@ -40,6 +41,7 @@ export const Journal = () => {
         <FilterButton />
       </TopBar>
       <NotesSearch />
+      <UnsentBanner />
       <CatchList
         ref={listRef}
         filter={filter}

@@ -5,6 +5,7 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 import {Icon, type IconName} from '../../components/Icon';
+import {TILE_ASPECT_RATIO} from '../../components/pictures/PhotoTile';
 import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {fixedColors} from '../../helpers/theme';
@@ -13,6 +14,13 @@ import {useAppNavigation} from '../../navigation/hooks';
 import {useDeleteCatch} from '../catch-review/useDeleteCatch';
 import {CatchTile, type CatchTileProps} from './CatchTile';
 import {messages} from './messages';
+
+const PORTRAIT_TILE_ASPECT_RATIO = 5 / 6;
+
+const getTileAspectRatio = (pictureAspectRatio: number | null) =>
+  pictureAspectRatio !== null && pictureAspectRatio < 1
+    ? PORTRAIT_TILE_ASPECT_RATIO
+    : TILE_ASPECT_RATIO;
 
 const styles = StyleSheet.create({
   action: {width: 104, alignItems: 'center', justifyContent: 'center', gap: 4},
@@ -99,6 +107,7 @@ export const SwipeableCatchTile = memo(
           fish={fish}
           isPersonalBest={isPersonalBest}
           onPress={handlePress}
+          style={{aspectRatio: getTileAspectRatio(fish.pictureAspectRatio)}}
         />
       </Swipeable>
     );

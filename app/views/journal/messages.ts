@@ -22,6 +22,12 @@ export const messages = defineMessages({
     id: 'journal.noMatchesMessage',
     defaultMessage: 'Try other species, dates or words.',
   },
+  unsentCount: {
+    id: 'journal.unsentCount',
+    defaultMessage:
+      '{count, plural, one {# catch} other {# catches}} to upload',
+  },
+  syncNow: {id: 'journal.syncNow', defaultMessage: 'Sync now'},
   search: {id: 'journal.search', defaultMessage: 'Search notes'},
   filters: {id: 'journal.filters', defaultMessage: 'Filters'},
   activeFilters: {

@@ -3,13 +3,11 @@ import {
   type EmailLinkRequest,
 } from '@tailspan/core/auth/auth';
 import {Formik} from 'formik';
-import {useState} from 'react';
 import {useIntl} from 'react-intl';
-import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
-import {useErrorFormat} from '../../helpers/useErrorFormat';
+import {useFormSubmit} from '../../components/forms/useFormSubmit';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useAppNavigation} from '../../navigation/hooks';
 import {useSession} from '../../session/hooks';
@@ -23,27 +21,22 @@ interface EmailFormProps {
 export const EmailForm = ({initialEmail, onSent}: EmailFormProps) => {
   const intl = useIntl();
   const navigation = useAppNavigation();
-  const formatError = useErrorFormat();
   const {session} = useSession();
-  const [sendError, setSendError] = useState<string | null>(null);
 
-  const sendLink = async (values: EmailLinkRequest) => {
-    const {email} = emailLinkRequestSchema.cast(values);
-    setSendError(null);
-    try {
-      await session.requestEmailLink(email);
+  const {onSubmit, errorBanner} = useFormSubmit(
+    async (values: EmailLinkRequest) => {
+      const {email} = emailLinkRequestSchema.cast(values);
+      await session.requestEmailLink(email, intl.locale);
       onSent(email);
-    } catch (error) {
-      setSendError(formatError(error));
-    }
-  };
+    },
+  );
 
   return (
     <Formik
       initialValues={{email: initialEmail}}
       validationSchema={emailLinkRequestSchema}
       validateOnBlur={false}
-      onSubmit={sendLink}>
+      onSubmit={onSubmit}>
       {({submitForm, isSubmitting}) => (
         <Section title={intl.formatMessage(messages.formTitle)}>
           <TextField
@@ -58,10 +51,10 @@ export const EmailForm = ({initialEmail, onSent}: EmailFormProps) => {
             returnKeyType="send"
             onSubmitEditing={submitForm}
           />
-          {sendError && <Banner tone="error" message={sendError} />}
+          {errorBanner}
           <Button
             label={intl.formatMessage(
-              sendError ? commonMessages.retry : messages.sendLink,
+              errorBanner ? commonMessages.retry : messages.sendLink,
             )}
             icon="mail"
             loading={isSubmitting}

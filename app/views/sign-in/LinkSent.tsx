@@ -19,7 +19,7 @@ export const LinkSent = ({email, onResent, onChangeEmail}: LinkSentProps) => {
   const {session} = useSession();
 
   const [resendLink, isSending] = useAsyncAction(async () => {
-    await session.requestEmailLink(email);
+    await session.requestEmailLink(email, intl.locale);
     showToast(intl.formatMessage(messages.sentAgain));
     onResent();
   });

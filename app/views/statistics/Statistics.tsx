@@ -60,6 +60,7 @@ export const Statistics = () => {
         <Figure
           label={intl.formatMessage(messages.catchCount)}
           value={intl.formatNumber(catchCount)}
+          testID="catch-count"
         />
         <Figure
           label={intl.formatMessage(messages.species)}
@@ -68,12 +69,10 @@ export const Statistics = () => {
         <Figure
           label={intl.formatMessage(messages.bestMonth)}
           value={getPeakLabel(monthBars)}
-          testID="best-month"
         />
         <Figure
           label={intl.formatMessage(messages.bestHour)}
           value={getPeakLabel(hourBars)}
-          testID="best-hour"
         />
       </FigureGrid>
       {speciesBests.length > 0 && <PersonalBests bests={speciesBests} />}
