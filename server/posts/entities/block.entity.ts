@@ -1,0 +1,13 @@
+import {Column, Entity, PrimaryColumn} from 'typeorm';
+
+@Entity('blocks')
+export class BlockEntity {
+  @PrimaryColumn('uuid')
+  blockerId!: string;
+
+  @PrimaryColumn('uuid')
+  blockedId!: string;
+
+  @Column('timestamptz')
+  createdAt!: Date;
+}
