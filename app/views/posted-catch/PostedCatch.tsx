@@ -1,0 +1,83 @@
+import {useIntl} from 'react-intl';
+import {StyleSheet, View} from 'react-native';
+import {postsApi} from '../../api/postsApi';
+import {Figure, FigureGrid} from '../../components/Figure';
+import {ZoomablePicture} from '../../components/pictures/ZoomablePicture';
+import {Screen} from '../../components/Screen';
+import {PAGE_MARGIN} from '../../helpers/theme';
+import {useSpeciesName} from '../../helpers/useSpeciesName';
+import {useUnitFormat} from '../../helpers/useUnitFormat';
+import {useRouteParams} from '../../navigation/hooks';
+import {TopBar} from '../../navigation/TopBar';
+import {MeasurementOverlay} from '../catch-review/MeasurementOverlay';
+import {messages as reviewMessages} from '../catch-review/messages';
+import {VerifiedBadge} from '../catch-review/VerifiedBadge';
+import {UnloadedState} from '../contests/UnloadedState';
+
+const styles = StyleSheet.create({
+  figures: {gap: 8, padding: PAGE_MARGIN},
+});
+
+/** One catch of a post at full size, with its measurement lines. */
+export const PostedCatch = () => {
+  const intl = useIntl();
+  const getSpeciesName = useSpeciesName();
+  const {formatLength, formatWeight} = useUnitFormat();
+  const reference = useRouteParams<'PostedCatch'>();
+  const {
+    data: fish,
+    error,
+    refetch,
+  } = postsApi.useGetPostedCatchQuery(reference);
+
+  if (!fish) {
+    return (
+      <Screen>
+        <UnloadedState error={error} onRetry={refetch} />
+      </Screen>
+    );
+  }
+
+  const {geometry} = fish;
+  const length = formatLength(fish.lengthMm);
+  const girth = formatLength(fish.girthMm);
+
+  return (
+    <Screen padded={false}>
+      <TopBar title={getSpeciesName(fish.speciesCode)} />
+      <ZoomablePicture
+        uri={fish.pictureUrl}
+        accessibilityLabel={intl.formatMessage(reviewMessages.picture)}
+        aspectRatio={geometry.width / geometry.height}
+        renderOverlay={frame => (
+          <MeasurementOverlay
+            geometry={geometry}
+            frame={frame}
+            lengthLabel={length}
+            girthLabel={intl.formatMessage(reviewMessages.girthLabel, {girth})}
+          />
+        )}
+      />
+      <View style={styles.figures}>
+        <FigureGrid>
+          <Figure
+            label={intl.formatMessage(reviewMessages.length)}
+            value={length}
+            icon="safety-certificate"
+          />
+          <Figure
+            label={intl.formatMessage(reviewMessages.girth)}
+            value={girth}
+            icon="safety-certificate"
+          />
+          <Figure
+            label={intl.formatMessage(reviewMessages.weight)}
+            value={formatWeight(fish.weightEstG)}
+            testID="catch-weight"
+          />
+          <VerifiedBadge />
+        </FigureGrid>
+      </View>
+    </Screen>
+  );
+};
