@@ -1,5 +1,5 @@
-const MILLIMETRES_PER_INCH = 25.4;
-const GRAMS_PER_POUND = 453.59237;
+import {GRAMS_PER_POUND, MM_PER_INCH} from '../units/quantities';
+
 const CUBIC_INCHES_PER_POUND = 800;
 
 /**
@@ -7,8 +7,8 @@ const CUBIC_INCHES_PER_POUND = 800;
  * Returns whole grams, and at least 1 so that no valid fish weighs nothing.
  */
 export const estimateWeightG = (lengthMm: number, girthMm: number): number => {
-  const lengthInches = lengthMm / MILLIMETRES_PER_INCH;
-  const girthInches = girthMm / MILLIMETRES_PER_INCH;
+  const lengthInches = lengthMm / MM_PER_INCH;
+  const girthInches = girthMm / MM_PER_INCH;
   const pounds = (lengthInches * girthInches ** 2) / CUBIC_INCHES_PER_POUND;
   return Math.max(1, Math.round(pounds * GRAMS_PER_POUND));
 };

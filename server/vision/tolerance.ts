@@ -8,8 +8,8 @@ const MARKER_SIZE_TOLERANCES: Record<MarkerModel, number> = {
   ball67: 0.02,
 };
 
-/** The error of locating the snout, the tail and the bend between them. */
-const MIDLINE_TOLERANCE = 0.01;
+/** The error of locating the snout, the tail and the bend: about twice the deviation that the bar scenes show. */
+const MIDLINE_TOLERANCE = 0.017;
 const MIDLINE_TOLERANCE_PX = 3;
 
 /** The distortion that a phone's own correction leaves. */

@@ -51,6 +51,22 @@ const getColorDistance = (left: Color, right: Color): number => {
   return Math.sqrt(sum);
 };
 
+/** The centroid of a peak's upper half, which compression noise moves less than its summit. */
+const getPeakCentroid = (values: number[], peakIndex: number): number => {
+  const halfHeight = values[peakIndex] / 2;
+  let firstIndex = peakIndex;
+  while (values[firstIndex - 1] > halfHeight) {
+    firstIndex--;
+  }
+  let area = 0;
+  let moment = 0;
+  for (let index = firstIndex; values[index] > halfHeight; index++) {
+    area += values[index] - halfHeight;
+    moment += index * (values[index] - halfHeight);
+  }
+  return moment / area;
+};
+
 /** Returns where the colour changes fastest, in fractional steps from the profile's middle. */
 const locateSteepestChange = (colors: Color[]): number | null => {
   const changes = colors
@@ -64,15 +80,10 @@ const locateSteepestChange = (colors: Color[]): number | null => {
       : 0,
   );
   const index = ranks.indexOf(Math.max(...ranks));
-  const [before, peak, after] = [
-    changes[index - 1],
-    changes[index],
-    changes[index + 1],
-  ];
-  if (ranks[index] === 0 || peak < MIN_PEAK_FRACTION * Math.max(...changes)) {
-    return null;
-  }
-  return index - middle + (before - after) / (2 * (before - 2 * peak + after));
+  const isClearPeak =
+    ranks[index] > 0 &&
+    changes[index] >= MIN_PEAK_FRACTION * Math.max(...changes);
+  return isClearPeak ? getPeakCentroid(changes, index) - middle : null;
 };
 
 /** Locates the rim near an ellipse to a fraction of a pixel, on each ray where the ball's colour ends there. */
