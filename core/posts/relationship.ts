@@ -26,6 +26,8 @@ export type RelationshipList = (typeof RELATIONSHIP_LISTS)[number];
 export interface RelatedAngler extends AnglerProfile {
   /** Null in the `blocked` list. */
   status: FollowStatus | null;
+  /** Tells namesakes apart, since display names are not unique. A private contest is preferred. */
+  sharedContestName: string | null;
 }
 
 /** `GET /relationships?list=`, newest first. */

@@ -60,13 +60,17 @@ export const AnglerList = ({list, header}: AnglerListProps) => {
   useRefetchWhenVisible(query.refetch);
   const {icon, title, message} = EMPTY_STATES[list];
 
-  const getDescription = ({status}: RelatedAngler) =>
-    list === 'following' && status === 'requested'
-      ? intl.formatMessage(messages.awaitingAcceptance)
-      : undefined;
+  const getDescription = ({status, sharedContestName}: RelatedAngler) => {
+    if (list === 'following' && status === 'requested') {
+      return intl.formatMessage(messages.awaitingAcceptance);
+    }
+    return sharedContestName === null
+      ? intl.formatMessage(messages.noSharedContest)
+      : intl.formatMessage(messages.sharedContest, {name: sharedContestName});
+  };
 
   const renderAngler = (angler: RelatedAngler) => (
-    <View style={styles.row} testID="angler-row">
+    <View style={styles.row}>
       <AnglerLine
         displayName={angler.displayName}
         description={getDescription(angler)}>

@@ -17,6 +17,14 @@ export const messages = defineMessages({
     id: 'follows.awaitingAcceptance',
     defaultMessage: 'Hasn’t accepted yet',
   },
+  sharedContest: {
+    id: 'follows.sharedContest',
+    defaultMessage: 'With you in {name}',
+  },
+  noSharedContest: {
+    id: 'follows.noSharedContest',
+    defaultMessage: 'No longer in a contest with you',
+  },
   requested: {id: 'follows.requested', defaultMessage: 'Requested'},
   requestsHint: {
     id: 'follows.requestsHint',

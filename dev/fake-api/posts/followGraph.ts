@@ -1,3 +1,4 @@
+import type {ContestDetails} from '@tailspan/core/contests/contest';
 import type {
   FollowStatus,
   Relationship,
@@ -49,6 +50,16 @@ export class FollowGraph {
       incomingStatus: this.findIncomingFollow(userId, anglerId)?.status ?? null,
       isBlocked: this.blocks.has(key),
     };
+  }
+
+  findSharedContestName(userId: string, anglerId: string): string | null {
+    const contests = this.store
+      .listRecords<ContestDetails>(userId, 'contest')
+      .filter(({id}) => this.store.findRecord(anglerId, 'contest', id));
+    const privateContest = contests.find(
+      ({visibility}) => visibility === 'private',
+    );
+    return (privateContest ?? contests[0])?.name ?? null;
   }
 
   assertAnglerKnown(userId: string, anglerId: string): void {
@@ -116,9 +127,7 @@ export class FollowGraph {
   private isContestMate(userId: string, anglerId: string): boolean {
     return (
       userId !== anglerId &&
-      this.store
-        .listRecords<{id: string}>(userId, 'contest')
-        .some(({id}) => this.store.findRecord(anglerId, 'contest', id))
+      this.findSharedContestName(userId, anglerId) !== null
     );
   }
 }

@@ -32,7 +32,11 @@ export const registerRelationshipRoutes = (
     });
     const {items, nextCursor} = sliceTimePage(rows, query);
     response.json({
-      items: items.map(({id, status}) => ({...getProfile(store, id), status})),
+      items: items.map(({id, status}) => ({
+        ...getProfile(store, id),
+        status,
+        sharedContestName: graph.findSharedContestName(userId, id),
+      })),
       nextCursor,
       totalCount: rows.length,
     } satisfies RelatedAnglerPage);

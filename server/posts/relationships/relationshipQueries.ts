@@ -28,6 +28,13 @@ const SELECT_INCOMING_FOLLOWS = `
 const SELECT_BLOCKS = `
   SELECT blocked_id AS id, NULL AS status, created_at FROM blocks WHERE blocker_id = $1`;
 
+const SELECT_SHARED_CONTEST_NAME = `
+  SELECT name FROM contest_members own
+    JOIN contest_members other USING (contest_id)
+    JOIN contests ON contests.id = contest_id
+  WHERE own.user_id = $1 AND other.user_id = related.id
+  ORDER BY visibility = 'private' DESC, end_at DESC LIMIT 1`;
+
 const LIST_QUERIES: Record<RelationshipList, string> = {
   requests: `${SELECT_INCOMING_FOLLOWS} AND status = 'requested'`,
   followers: `${SELECT_INCOMING_FOLLOWS} AND status = 'accepted'`,
@@ -56,7 +63,8 @@ export const listRelatedAnglers = async (
   query: RelationshipQuery,
 ): Promise<RelatedAnglerPage> => {
   const rows = await manager.query<RelatedAnglerRow[]>(
-    `SELECT id, display_name AS "displayName", status, related.created_at AS "createdAt"
+    `SELECT id, display_name AS "displayName", status, related.created_at AS "createdAt",
+       (${SELECT_SHARED_CONTEST_NAME}) AS "sharedContestName"
      FROM (${LIST_QUERIES[query.list]}) related JOIN users USING (id)
      WHERE (related.created_at, id) < ($2, $3)
      ORDER BY related.created_at DESC, id DESC LIMIT $4`,
@@ -66,10 +74,11 @@ export const listRelatedAnglers = async (
     `SELECT count(*)::integer AS "totalCount" FROM (${LIST_QUERIES[query.list]}) related`,
     [userId],
   );
-  const page = createTimePage(rows, query, ({id, displayName, status}) => ({
-    anglerId: id,
-    displayName,
-    status,
+  const page = createTimePage(rows, query, row => ({
+    anglerId: row.id,
+    displayName: row.displayName,
+    status: row.status,
+    sharedContestName: row.sharedContestName,
   }));
   return {...page, totalCount};
 };
