@@ -1,4 +1,5 @@
 import {v5 as createNameBasedUuid} from 'uuid';
+import type {MarkerModel} from '../markers/markerModels';
 import type {OverlayGeometry} from '../measuring/overlayGeometry';
 import type {EntryFlag} from './flags';
 
@@ -35,6 +36,8 @@ export interface SharedEntry {
   score: number;
   pictureUrl: string;
   geometry: OverlayGeometry;
+  /** Lets a viewer check that the pictured marker is the registered one. */
+  markerModel: MarkerModel;
 }
 
 /** An entry with the evidence that the organizer needs to judge it. */

@@ -107,6 +107,7 @@ describeContract(api => {
         score: 50,
         pictureUrl: expect.any(String),
         geometry: expect.any(Object),
+        markerModel: 'ball40',
       },
     ]);
   });

@@ -74,7 +74,7 @@ export const CountedFish = () => {
         )}
       />
       {contest.role !== null && anglerId !== accountId && (
-        <FollowButton anglerId={anglerId} />
+        <FollowButton anglerId={anglerId} displayName={displayName} />
       )}
     </View>
   );

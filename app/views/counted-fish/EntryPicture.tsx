@@ -9,11 +9,13 @@ import {PAGE_MARGIN} from '../../helpers/theme';
 import {useUnitFormat} from '../../helpers/useUnitFormat';
 import {commonMessages} from '../../i18n/commonMessages';
 import {MeasurementOverlay} from '../catch-review/MeasurementOverlay';
+import {messages as reviewMessages} from '../catch-review/messages';
 import {useContestFormat} from '../contests/useContestFormat';
+import {markerMessages} from '../product-registration/markerMessages';
 import {messages} from './messages';
 
 const styles = StyleSheet.create({
-  facts: {gap: 8, paddingHorizontal: PAGE_MARGIN, paddingVertical: 12},
+  facts: {gap: 4, paddingHorizontal: PAGE_MARGIN, paddingVertical: 12},
 });
 
 interface EntryPictureProps {
@@ -44,7 +46,9 @@ export const EntryPicture = ({entry}: EntryPictureProps) => {
             geometry={geometry}
             frame={frame}
             lengthLabel={length}
-            girthLabel={formatLength(entry.girthMm)}
+            girthLabel={intl.formatMessage(reviewMessages.girthLabel, {
+              girth: formatLength(entry.girthMm),
+            })}
           />
         )}
       />
@@ -63,6 +67,11 @@ export const EntryPicture = ({entry}: EntryPictureProps) => {
             />
           )}
         </ChipRow>
+        <Text variant="caption" color="secondaryText">
+          {intl.formatMessage(messages.marker, {
+            marker: intl.formatMessage(markerMessages[entry.markerModel]),
+          })}
+        </Text>
         {recordLengthMm !== null && (
           <Text variant="caption" color="secondaryText">
             {intl.formatMessage(messages.record, {

@@ -15,6 +15,7 @@ export const messages = defineMessages({
     id: 'countedFish.percentOfRecord',
     defaultMessage: '{score}% of record',
   },
+  marker: {id: 'countedFish.marker', defaultMessage: 'Marker: {marker}'},
   record: {
     id: 'countedFish.record',
     defaultMessage: 'Record {length}, the longest published. Source: {source}',

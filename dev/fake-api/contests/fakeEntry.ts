@@ -66,6 +66,7 @@ export const createFakeEntry = (
       score,
       pictureUrl: media.pictureUrl,
       geometry: overlayGeometry,
+      markerModel: fish.markerModel,
     },
     thumbnailUrl: media.thumbnailUrl,
     capturedAt: fish.capturedAt,

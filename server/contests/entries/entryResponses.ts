@@ -16,7 +16,7 @@ export const toEntry = (entry: EntryEntity): Entry => ({
 /** Copies named fields only, so that a column added to a catch is never shared by accident. */
 export const toSharedEntry = (
   entry: EntryEntity,
-  {girthMm, mediaId, overlayGeometry}: MeasuredCatch,
+  {girthMm, markerModel, mediaId, overlayGeometry}: MeasuredCatch,
   mediaUrls: MediaUrlsService,
 ): SharedEntry => ({
   id: entry.id,
@@ -28,4 +28,5 @@ export const toSharedEntry = (
   score: entry.score,
   pictureUrl: mediaUrls.getSharedUrl(mediaId, 'picture'),
   geometry: overlayGeometry,
+  markerModel,
 });
