@@ -1,6 +1,6 @@
 import {array, type InferType, number, object, string} from 'yup';
 import {idSchema, instantSchema} from '../api/fields';
-import {pageQuerySchema} from '../api/paging';
+import {MAX_PAGE_SIZE, pageQuerySchema} from '../api/paging';
 import {speciesCodeSchema} from '../species/speciesCode';
 import {
   CONTEST_VISIBILITIES,
@@ -13,6 +13,7 @@ import {MAX_REJECTION_REASON_LENGTH} from './entry';
 import {INVITE_CODE_PATTERN, normalizeInviteCode} from './inviteCode';
 
 const MAX_SPECIES_CODE_COUNT = 500;
+const LEADERBOARD_PAGE_SIZE = 25;
 
 const createIntegerSchema = (minimum: number, maximum: number) =>
   number()
@@ -77,6 +78,13 @@ export type Rejection = InferType<typeof rejectionSchema>;
 /** The cursor of a contest list is the offset of its first item. */
 export const offsetPageQuerySchema = pageQuerySchema.shape({
   cursor: string().matches(/^\d{0,7}$/, 'invalid_cursor'),
+});
+
+/** `GET /contests/:id/leaderboard`. Its pages are small because phones poll them. */
+export const leaderboardQuerySchema = offsetPageQuerySchema.shape({
+  limit: createIntegerSchema(1, MAX_PAGE_SIZE)
+    .optional()
+    .default(LEADERBOARD_PAGE_SIZE),
 });
 
 /** `GET /contests/public` and `GET /contests/:id/members`. */

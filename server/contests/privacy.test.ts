@@ -87,12 +87,15 @@ test("a thumbnail's signature does not fetch the original", async () => {
   expect((await fetch(url)).status).toBe(403);
 });
 
-test('polls 10 s apart give the same thumbnail URL', async () => {
+test('polls 10 s apart give the same thumbnail URL, also from a reloaded ranking', async () => {
   const minuteStartMs = new Date().setUTCSeconds(0, 0);
   const getNow = jest.spyOn(Date, 'now').mockReturnValue(minuteStartMs);
   const firstUrl = await getThumbnailUrl();
 
   getNow.mockReturnValue(minuteStartMs + 10_000);
+  await server.dataSource.query(
+    'UPDATE contests SET standings_epoch = gen_random_uuid()',
+  );
 
   expect(await getThumbnailUrl()).toBe(firstUrl);
 });

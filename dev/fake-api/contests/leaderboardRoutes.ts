@@ -7,7 +7,7 @@ import type {
 import {sliceOffsetPage} from '@tailspan/core/contests/offsetPaging';
 import {rankEntries} from '@tailspan/core/contests/ranking';
 import {createResultsTable} from '@tailspan/core/contests/results';
-import {offsetPageQuerySchema} from '@tailspan/core/contests/schemas';
+import {leaderboardQuerySchema} from '@tailspan/core/contests/schemas';
 import {formatCsv} from '../../../server/csv/csvWriter';
 import type {RegisterContestRoutes} from './contestRegistry';
 import type {FakeContest} from './fakeContest';
@@ -41,7 +41,7 @@ export const registerLeaderboardRoutes: RegisterContestRoutes = (
 ) => {
   router.get('/contests/:id/leaderboard', (request, response) => {
     const {anglerId, contest} = registry.authorize(request, 'viewer');
-    const query = parseInput(offsetPageQuerySchema, {...request.query});
+    const query = parseInput(leaderboardQuerySchema, {...request.query});
     const rows = listRows(contest);
     const flaggedEntries = [...contest.entries.values()].filter(
       ({pendingFlags}) => pendingFlags.length > 0,

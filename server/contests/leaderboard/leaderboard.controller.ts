@@ -5,7 +5,7 @@ import type {
   CountedEntries,
   Leaderboard,
 } from '@tailspan/core/contests/leaderboard';
-import {offsetPageQuerySchema} from '@tailspan/core/contests/schemas';
+import {leaderboardQuerySchema} from '@tailspan/core/contests/schemas';
 import {CurrentUserId} from '../../auth/auth.decorators';
 import {IdParam, ValidQuery} from '../../http/input.decorators';
 import {LeaderboardService} from './leaderboard.service';
@@ -21,7 +21,7 @@ export class LeaderboardController {
   getLeaderboard(
     @CurrentUserId() userId: string,
     @IdParam() contestId: string,
-    @ValidQuery(offsetPageQuerySchema) query: PageQuery,
+    @ValidQuery(leaderboardQuerySchema) query: PageQuery,
   ): Promise<Leaderboard> {
     return this.leaderboard.getLeaderboard(userId, contestId, query);
   }

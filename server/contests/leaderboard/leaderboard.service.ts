@@ -25,6 +25,9 @@ import {loadCountedEntries} from './standings';
 
 @Injectable()
 export class LeaderboardService {
+  // Saves signing every row on every poll. A standing leaves the ranking cache long before its URL expires.
+  private readonly thumbnailUrls = new WeakMap<RankedStanding, string>();
+
   constructor(
     private readonly dataSource: DataSource,
     private readonly mediaUrls: MediaUrlsService,
@@ -43,18 +46,22 @@ export class LeaderboardService {
       contestId,
       'viewer',
     );
-    const ranking = await this.rankingCache.getRanking(contest);
-    const {items, nextCursor} = sliceOffsetPage(ranking, query);
+    const {standings, indexByAnglerId} =
+      await this.rankingCache.getRanking(contest);
+    const {items, nextCursor} = sliceOffsetPage(standings, query);
     const firstRank = getPageOffset(query) + 1;
-    const ownIndex = ranking.findIndex(({anglerId}) => anglerId === userId);
+    const ownIndex = indexByAnglerId.get(userId);
     return {
       items: items.map((standing, index) =>
         this.toRow(standing, firstRank + index),
       ),
       nextCursor,
       scoring: contest.scoring,
-      rankedAnglerCount: ranking.length,
-      ownRow: ownIndex < 0 ? null : this.toRow(ranking[ownIndex], ownIndex + 1),
+      rankedAnglerCount: standings.length,
+      ownRow:
+        ownIndex === undefined
+          ? null
+          : this.toRow(standings[ownIndex], ownIndex + 1),
       flaggedEntryCount:
         contest.role === 'organizer'
           ? await manager.countBy(EntryEntity, {contestId, status: 'flagged'})
@@ -111,10 +118,15 @@ export class LeaderboardService {
       displayName: standing.displayName,
       score: standing.score,
       countedEntryCount: standing.countedEntryCount,
-      thumbnailUrl: this.mediaUrls.getSharedUrl(
-        standing.bestMediaId,
-        'thumbnail',
-      ),
+      thumbnailUrl: this.getThumbnailUrl(standing),
     };
+  }
+
+  private getThumbnailUrl(standing: RankedStanding): string {
+    const url =
+      this.thumbnailUrls.get(standing) ??
+      this.mediaUrls.getSharedUrl(standing.bestMediaId, 'thumbnail');
+    this.thumbnailUrls.set(standing, url);
+    return url;
   }
 }

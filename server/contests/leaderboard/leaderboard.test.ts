@@ -80,7 +80,9 @@ describe('ranking', () => {
         contest.id,
         'viewer',
       );
-      return (await otherCache.getRanking(access)).map(({score}) => score);
+      return (await otherCache.getRanking(access)).standings.map(
+        ({score}) => score,
+      );
     };
 
     await contest.addEntry(ana, {lengthMm: 400});

@@ -12,10 +12,16 @@ export interface RankedStanding extends Standing {
   bestMediaId: string;
 }
 
+export interface Ranking {
+  /** First place first. */
+  standings: RankedStanding[];
+  indexByAnglerId: Map<string, number>;
+}
+
 interface CachedRanking {
   version: number;
   /** A promise, so that concurrent polls share one load. */
-  ranking: Promise<RankedStanding[]>;
+  ranking: Promise<Ranking>;
 }
 
 /**
@@ -35,12 +41,11 @@ export class RankingCacheService {
 
   constructor(private readonly dataSource: DataSource) {}
 
-  /** Returns every standing of the contest, first place first. */
   getRanking({
     id,
     standingsEpoch,
     standingsVersion,
-  }: ContestAccess): Promise<RankedStanding[]> {
+  }: ContestAccess): Promise<Ranking> {
     const cached = this.cache.get(standingsEpoch);
     if (cached && cached.version >= standingsVersion) {
       return cached.ranking;
@@ -54,8 +59,8 @@ export class RankingCacheService {
   private async loadRanking(
     contestId: string,
     cached: CachedRanking | undefined,
-  ): Promise<RankedStanding[]> {
-    const cachedStandings = (await cached?.ranking) ?? [];
+  ): Promise<Ranking> {
+    const cachedStandings = (await cached?.ranking)?.standings ?? [];
     const changedStandings = await this.dataSource.query<RankedStanding[]>(
       `SELECT user_id AS "anglerId", display_name AS "displayName", score,
          best_score AS "bestScore", best_media_id AS "bestMediaId",
@@ -66,9 +71,15 @@ export class RankingCacheService {
       [contestId, cached?.version ?? 0],
     );
     const changedIds = new Set(changedStandings.map(({anglerId}) => anglerId));
-    return rankStandings([
+    const standings = rankStandings([
       ...cachedStandings.filter(({anglerId}) => !changedIds.has(anglerId)),
       ...changedStandings,
     ]);
+    return {
+      standings,
+      indexByAnglerId: new Map(
+        standings.map(({anglerId}, index) => [anglerId, index]),
+      ),
+    };
   }
 }
