@@ -10,6 +10,7 @@ import type {
 } from '@tailspan/core/contests/leaderboard';
 import type {Rejection} from '@tailspan/core/contests/schemas';
 import {baseApi} from './baseApi';
+import {infiniteQueryOptions} from './pagedQueryOptions';
 
 interface AnglerReference {
   contestId: string;
@@ -20,11 +21,6 @@ export interface EntryReference {
   contestId: string;
   entryId: string;
 }
-
-const infiniteQueryOptions = {
-  initialPageParam: '',
-  getNextPageParam: ({nextCursor}: Page<unknown>) => nextCursor,
-};
 
 export const contestsApi = baseApi
   .enhanceEndpoints({addTagTypes: ['ContestEntries', 'ContestMembers']})

@@ -1,16 +1,5 @@
 import type {Page} from '@playwright/test';
-
-export const clickButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
-
-export const clickDialogButton = (page: Page, name: string) =>
-  page.getByRole('dialog').getByRole('button', {name, exact: true}).click();
-
-export const selectTab = (page: Page, name: string) =>
-  page.getByRole('tab', {name}).click();
-
-export const navigateBack = (page: Page) =>
-  page.getByLabel(/back$/i).filter({visible: true}).click();
+import {clickButton, selectTab} from './steps';
 
 /** From any tab, opens the leaderboard of the contest named "Spring Open". */
 export const openLeaderboard = async (

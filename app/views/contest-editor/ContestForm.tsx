@@ -109,6 +109,7 @@ export const ContestForm = ({savedContest}: ContestFormProps) => {
         <TextField
           name="name"
           label={intl.formatMessage(messages.name)}
+          placeholder={intl.formatMessage(messages.namePlaceholder)}
           required
           autoCapitalize="words"
           maxLength={MAX_CONTEST_NAME_LENGTH}

@@ -5,6 +5,10 @@ export const messages = defineMessages({
   editTitle: {id: 'contestEditor.editTitle', defaultMessage: 'Edit contest'},
   create: {id: 'contestEditor.create', defaultMessage: 'Create contest'},
   name: {id: 'contestEditor.name', defaultMessage: 'Contest name'},
+  namePlaceholder: {
+    id: 'contestEditor.namePlaceholder',
+    defaultMessage: 'For example, Saturday Bass Derby',
+  },
   nameMissing: {
     id: 'contestEditor.nameMissing',
     defaultMessage: 'Give the contest a name.',

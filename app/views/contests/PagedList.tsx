@@ -1,7 +1,12 @@
 import type {Page} from '@tailspan/core/api/paging';
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {FlatList, RefreshControl, StyleSheet} from 'react-native';
+import {
+  FlatList,
+  type FlatListProps,
+  RefreshControl,
+  StyleSheet,
+} from 'react-native';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {useColors} from '../../helpers/theme';
@@ -25,7 +30,10 @@ interface PagedQuery<Item> {
   refetch: () => Promise<unknown>;
 }
 
-interface PagedListProps<Item> {
+interface PagedListProps<Item> extends Pick<
+  FlatListProps<Item>,
+  'viewabilityConfig' | 'onViewableItemsChanged'
+> {
   query: PagedQuery<Item>;
   /** Must be stable. */
   getKey: (item: Item) => string;
@@ -44,6 +52,7 @@ export const PagedList = <Item,>({
   initialItemCount,
   emptyState,
   header,
+  ...viewabilityProps
 }: PagedListProps<Item>) => {
   const intl = useIntl();
   const colors = useColors();
@@ -71,6 +80,7 @@ export const PagedList = <Item,>({
         />
       ) : null}
       <FlatList
+        {...viewabilityProps}
         data={items}
         keyExtractor={getKey}
         renderItem={({item}) => renderItem(item)}

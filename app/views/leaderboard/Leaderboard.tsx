@@ -13,12 +13,10 @@ import {
   useIsScreenVisible,
   useRefetchWhenVisible,
 } from '../../helpers/useRefetchWhenVisible';
-import {commonMessages} from '../../i18n/commonMessages';
 import {useAppNavigation, useRouteParams} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
 import {useAccountContext} from '../../session/hooks';
 import {messages as detailsMessages} from '../contest-details/messages';
-import {contestErrorMessages} from '../contests/errorMessages';
 import {PagedList} from '../contests/PagedList';
 import {UnloadedState} from '../contests/UnloadedState';
 import {useContest} from '../contests/useContest';
@@ -28,27 +26,9 @@ import {LeaderboardHeader} from './LeaderboardHeader';
 import {messages} from './messages';
 import {PinnedFooter} from './PinnedFooter';
 import {StandingRow} from './StandingRow';
+import {UnavailableContest} from './UnavailableContest';
 
 const getAnglerId = ({anglerId}: LeaderboardRow) => anglerId;
-
-const UnavailableContest = () => {
-  const intl = useIntl();
-  const navigation = useAppNavigation();
-  return (
-    <Screen>
-      <TopBar />
-      <EmptyState
-        icon="stop"
-        title={intl.formatMessage(messages.unavailableTitle)}
-        message={intl.formatMessage(contestErrorMessages.contest_not_found)}
-        action={{
-          label: intl.formatMessage(commonMessages.back),
-          onPress: navigation.goBack,
-        }}
-      />
-    </Screen>
-  );
-};
 
 export const Leaderboard = () => {
   const intl = useIntl();
@@ -76,21 +56,43 @@ export const Leaderboard = () => {
 
   const firstPage = query.data?.pages[0];
   const phase = getContestPhase(contest, nowMs);
+  const {maxCounted} = contest;
+  const {scoring} = firstPage ?? contest;
 
-  const renderRow = (row: LeaderboardRow, testID = 'leaderboard-row') => (
+  const renderRow = (row: LeaderboardRow) => (
     <StandingRow
       contestId={contestId}
-      scoring={(firstPage ?? contest).scoring}
-      maxCounted={contest.maxCounted}
+      scoring={scoring}
       row={row}
+      caption={
+        maxCounted > 1
+          ? intl.formatMessage(messages.fishCount, {
+              count: row.countedEntryCount,
+              maxCounted,
+            })
+          : undefined
+      }
       isOwn={row.anglerId === accountId}
-      testID={testID}
+      testID="leaderboard-row"
     />
   );
 
   const renderOwnPosition = () => {
     if (firstPage?.ownRow) {
-      return renderRow(firstPage.ownRow, 'own-row');
+      const {ownRow, rankedAnglerCount: count} = firstPage;
+      return (
+        <StandingRow
+          contestId={contestId}
+          scoring={scoring}
+          row={ownRow}
+          caption={intl.formatMessage(messages.ownRank, {
+            rank: ownRow.rank,
+            count,
+          })}
+          isOwn
+          testID="own-row"
+        />
+      );
     }
     if (phase === 'closed') {
       return null;

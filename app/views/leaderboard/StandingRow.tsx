@@ -17,7 +17,7 @@ import {
 } from './useLeaderboardColumns';
 
 const styles = StyleSheet.create({
-  rank: {alignSelf: 'flex-start', minWidth: 30, padding: 4},
+  rank: {alignSelf: 'flex-start', minWidth: 30, paddingVertical: 4},
   firstRank: {backgroundColor: fixedColors.progress},
   thumbnail: {
     width: THUMBNAIL_WIDTH,
@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
 interface StandingRowProps {
   contestId: string;
   scoring: ScoringMode;
-  maxCounted: number;
+  caption: string | undefined;
   row: LeaderboardRow;
   isOwn: boolean;
   testID: string;
@@ -38,7 +38,7 @@ interface StandingRowProps {
 
 /** Memoized: a poll keeps the identity of every row that did not change. */
 export const StandingRow = memo(
-  ({contestId, scoring, maxCounted, row, isOwn, testID}: StandingRowProps) => {
+  ({contestId, scoring, caption, row, isOwn, testID}: StandingRowProps) => {
     const intl = useIntl();
     const navigation = useAppNavigation();
     const columns = useLeaderboardColumns();
@@ -77,15 +77,12 @@ export const StandingRow = memo(
           maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {name}
         </Text>
-        {maxCounted > 1 && (
+        {caption !== undefined && (
           <Text
             variant="caption"
             color="secondaryText"
             maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {intl.formatMessage(messages.fishCount, {
-              count: row.countedEntryCount,
-              maxCounted,
-            })}
+            {caption}
           </Text>
         )}
       </>

@@ -7,6 +7,10 @@ export const messages = defineMessages({
   bestFish: {id: 'leaderboard.bestFish', defaultMessage: 'Best fish'},
   score: {id: 'leaderboard.score', defaultMessage: 'Score'},
   ownName: {id: 'leaderboard.ownName', defaultMessage: '{name} (you)'},
+  ownRank: {
+    id: 'leaderboard.ownRank',
+    defaultMessage: 'Rank {rank} of {count}',
+  },
   fishCount: {
     id: 'leaderboard.fishCount',
     defaultMessage: '{count} of {maxCounted} fish',
