@@ -32,7 +32,7 @@ export const Figure = ({label, value, suffix, icon, testID}: FigureProps) => (
       {value}
       {suffix !== undefined && (
         <Text bold color="secondaryText">
-          {`  ${suffix}`}
+          {` ${suffix}`}
         </Text>
       )}
     </Text>
