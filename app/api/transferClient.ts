@@ -18,7 +18,7 @@ type FileUpload = Pick<
 >;
 type FileDownload = Pick<
   DownloadRequest,
-  'fileName' | 'headers' | 'onProgress'
+  'fileName' | 'headers' | 'onProgress' | 'signal'
 >;
 type TransferControls = Required<
   Pick<DownloadRequest, 'signal' | 'onProgress'>
@@ -51,15 +51,16 @@ export const createTransferClient = (
   /** Times out on lack of progress, so that a slow but moving transfer completes. */
   const runWithStallTimeout = async <TResponse>(
     startTransfer: (controls: TransferControls) => Promise<TResponse>,
-    onProgress?: FileDownload['onProgress'],
+    {onProgress, signal}: Partial<TransferControls> = {},
   ): Promise<TResponse> => {
-    if (credentials.signal?.aborted) {
-      throw createNetworkError('The session is closed');
+    if (credentials.signal?.aborted || signal?.aborted) {
+      throw createNetworkError('The transfer was aborted before it started');
     }
     const controller = new AbortController();
     const abortTransfer = () => controller.abort();
     let cancelTimer = clock.startTimer(abortTransfer, REQUEST_TIMEOUT_MS);
     credentials.signal?.addEventListener('abort', abortTransfer);
+    signal?.addEventListener('abort', abortTransfer);
     try {
       return await startTransfer({
         signal: controller.signal,
@@ -74,6 +75,7 @@ export const createTransferClient = (
     } finally {
       cancelTimer();
       credentials.signal?.removeEventListener('abort', abortTransfer);
+      signal?.removeEventListener('abort', abortTransfer);
     }
   };
 
@@ -91,7 +93,7 @@ export const createTransferClient = (
   const download = (request: DownloadRequest) =>
     runWithStallTimeout(
       controls => transfers.downloadFile({...request, ...controls}),
-      request.onProgress,
+      request,
     );
 
   return {

@@ -1,7 +1,6 @@
 import {appSchema} from '@nozbe/watermelondb';
 import {schemaMigrations} from '@nozbe/watermelondb/Schema/migrations';
 import type {TableDefinition} from './tableDefinition';
-import {accountTables} from './tables/accounts';
 import {catchSummaryTable, catchTable} from './tables/catches';
 import {contestTables} from './tables/contests';
 import {outboxTable} from './tables/outbox';
@@ -22,7 +21,6 @@ export const tables: TableDefinition[] = [
   ...tripTables,
   ...contestTables,
   ...postTables,
-  ...accountTables,
   ...scienceTables,
 ];
 

@@ -1,7 +1,6 @@
 import {accountsFeature} from './features/accounts';
 import {catchesFeature} from './features/catches';
 import {contestsFeature} from './features/contests';
-import {ownAccountFeature} from './features/ownAccount';
 import {postsFeature} from './features/posts';
 import {productsFeature} from './features/products';
 import {scienceFeature} from './features/science';
@@ -10,7 +9,6 @@ import type {SyncFeature} from './syncFeature';
 
 /** The changes of a downloaded page are applied in this order. */
 export const syncFeatures: SyncFeature[] = [
-  ownAccountFeature,
   accountsFeature,
   scienceFeature,
   productsFeature,

@@ -1,3 +1,17 @@
-import type {SyncFeature} from '../syncFeature';
+import type {Account} from '@tailspan/core/accounts/account';
+import {editAccountOperation, putServerAccount} from '../accounts/editAccount';
+import type {ChangeApplier, SyncFeature} from '../syncFeature';
 
-export const accountsFeature: SyncFeature = {};
+const applyAccountChanges: ChangeApplier<Account> = async (
+  batch,
+  {records},
+) => {
+  for (const account of records) {
+    await putServerAccount(batch, account);
+  }
+};
+
+export const accountsFeature: SyncFeature = {
+  operations: [editAccountOperation],
+  changeAppliers: {account: applyAccountChanges},
+};
