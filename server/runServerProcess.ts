@@ -20,6 +20,10 @@ const runUntilSignal = async (createMeasurer: MeasurerFactory) => {
     console.error(JSON.stringify(describeError(error)));
     process.exit(1);
   });
+  // graphile-worker leaves one if it cannot record a job's outcome; the job's lease then expires and it runs again.
+  process.on('unhandledRejection', error =>
+    logger.error({msg: 'Unhandled rejection', error: describeError(error)}),
+  );
   logger.log(`Role ${settings.ROLE} is listening on port ${settings.PORT}`);
 
   await waitForStopSignal();

@@ -1,4 +1,5 @@
 import path from 'node:path';
+import type {ClientBase} from 'pg';
 import {DataSource, DefaultNamingStrategy} from 'typeorm';
 
 export const CONNECT_TIMEOUT_MS = 10_000;
@@ -16,6 +17,14 @@ class SnakeCaseNamingStrategy extends DefaultNamingStrategy {
   }
 }
 
+/**
+ * A connection has no error listener between leaving the pool and reaching
+ * TypeORM, so losing it then would end the process. Its query still rejects.
+ */
+const ignoreErrorEvents = (client: ClientBase): void => {
+  client.on('error', () => {});
+};
+
 export const createDataSource = (url: string, poolSize: number): DataSource =>
   new DataSource({
     type: 'postgres',
@@ -24,7 +33,7 @@ export const createDataSource = (url: string, poolSize: number): DataSource =>
     connectTimeoutMS: CONNECT_TIMEOUT_MS,
     applicationName: 'tailspan',
     installExtensions: false,
-    extra: {keepAlive: true},
+    extra: {keepAlive: true, onConnect: ignoreErrorEvents},
     namingStrategy: new SnakeCaseNamingStrategy(),
     entities: [path.join(SERVER_DIRECTORY, `**/*.entity${MODULE_EXTENSION}`)],
     migrations: [

@@ -5,17 +5,16 @@ import {
   Logger,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
-import {run, type Runner, type Task, type TaskList} from 'graphile-worker';
+import type {Runner, Task, TaskList} from 'graphile-worker';
 import {Pool} from 'pg';
 import {CONNECT_TIMEOUT_MS} from '../database/dataSource';
 import {ApiException} from '../http/api.exception';
 import {describeError} from '../logging/describeError';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {JobLeasesService} from './jobLeases.service';
-import {jobQueueLogger} from './jobQueueLogger';
+import {startQueueRunner} from './startQueueRunner';
 
 const BACKGROUND_CONCURRENCY = 4;
-const POLL_INTERVAL_MS = 1000;
 // One connection listens for each worker pool, and two fetch and complete jobs.
 const CONNECTION_COUNT = 4;
 
@@ -113,16 +112,10 @@ export class JobRunnerService
     workerPoolName: WorkerPoolName,
     concurrency: number,
   ): Promise<void> {
-    const runner = await run({
+    const runner = await startQueueRunner({
       pgPool: this.connectionPool,
       taskList: this.taskLists[workerPoolName],
       concurrency,
-      pollInterval: POLL_INTERVAL_MS,
-      parsedCronItems: [],
-      noHandleSignals: true,
-      logger: jobQueueLogger,
-      // Only batched completions are retried; otherwise a lost connection is an unhandled rejection.
-      preset: {worker: {completeJobBatchDelay: 0, failJobBatchDelay: 0}},
     });
     const markExited = () => {
       this.hasRunnerExited = true;

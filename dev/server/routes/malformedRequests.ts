@@ -13,7 +13,7 @@ const BAD_URL_VALUES = [
   'x'.repeat(3000),
 ];
 
-const BAD_JSON_VALUES = [
+const BAD_JSON_VALUES: unknown[] = [
   ...BAD_URL_VALUES,
   undefined,
   null,

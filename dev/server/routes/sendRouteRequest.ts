@@ -24,7 +24,7 @@ export const sendRouteRequest = async (
   {path, query, body}: RouteRequest,
 ): Promise<AxiosResponse<string>> => {
   const bodyText = typeof body === 'object' ? JSON.stringify(body) : body;
-  return api.request({
+  return api.request<string>({
     method: route.method,
     url: route.path.replace(/{(\w+)}/g, (_match, name) =>
       encodeURIComponent(String(path[name])),
