@@ -17,13 +17,19 @@ export type ChangeApplier<TRecord> = (
   resources: AccountResources,
 ) => Promise<void>;
 
+export interface SyncedCatches {
+  serverCatches: Catch[];
+  /** The catches that this phone captured, and that the server acknowledges here for the first time. */
+  uploadedIds: Set<string>;
+}
+
 /** What one feature adds to the sync engine. */
 export interface SyncFeature {
   operations?: OutboxOperation<unknown>[];
   /** By sync kind. Each applier declares its own record type. */
   changeAppliers?: Record<string, ChangeApplier<never>>;
-  /** Runs each time a record of a catch arrives from the server, repeats included. */
-  afterCatchSynced?(batch: Batch, serverCatch: Catch): Promise<void>;
+  /** Runs each time records of catches arrive from the server, repeats included. */
+  afterCatchesSynced?(batch: Batch, catches: SyncedCatches): Promise<void>;
   /** Runs on a local deletion, and again when the server reports it. */
   afterCatchesDeleted?(batch: Batch, catchIds: string[]): Promise<void>;
   /** Resolves to the trip that a catch captured now belongs to. */

@@ -1,3 +1,4 @@
+import {normalizeBase32} from '../api/normalizeBase32';
 import {MARKER_MODELS, type MarkerModel} from '../markers/markerModels';
 
 // Crockford's base 32 leaves out I, L, O and U, which handwriting confuses.
@@ -45,11 +46,7 @@ export const generateSerial = (
 
 /** Ignores case, spaces and dashes, and reads O as 0 and I or L as 1. Returns null if invalid. */
 export const parseSerial = (text: string): ParsedSerial | null => {
-  const characters = text
-    .toUpperCase()
-    .replace(/[\s\u2010-\u2015-]/g, '')
-    .replace(/O/g, '0')
-    .replace(/[IL]/g, '1');
+  const characters = normalizeBase32(text);
   const model = MARKER_MODELS.find(candidate =>
     characters.startsWith(PREFIXES[candidate]),
   );

@@ -1,11 +1,11 @@
 import {type Database, Q} from '@nozbe/watermelondb';
+import {getCaptureLocalTime} from '@tailspan/core/catches/captureTime';
 import {calculateScore} from '@tailspan/core/contests/scoring';
 import type {Species} from '@tailspan/core/species/species';
 import type {Observable} from 'rxjs';
 import {observeTables} from '../observeTables';
 import {catchSummaryTable} from '../tables/catches';
 import {fetchSpeciesByCode, speciesTable} from '../tables/species';
-import {getCaptureLocalTime} from './captureTime';
 import type {CatchSummary} from './localCatch';
 import {groupBySpecies, type SpeciesGroup} from './speciesGroups';
 

@@ -1,5 +1,5 @@
 import {field} from '@nozbe/watermelondb/decorators';
-import {getCaptureDay} from '../catches/captureTime';
+import {getCaptureDay} from '@tailspan/core/catches/captureTime';
 import type {CatchSummary, LocalCatch} from '../catches/localCatch';
 import {defineDocumentTable, DocumentModel} from '../documentTable';
 

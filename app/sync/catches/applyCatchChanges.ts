@@ -63,11 +63,14 @@ const storeServerCatches = async (
   const visibleCatches = serverCatches.filter(
     ({id}) => !storedById.get(id)?.isDeleted,
   );
-  const listeners = features.flatMap(feature => feature.afterCatchSynced ?? []);
-  for (const listener of listeners) {
-    for (const serverCatch of visibleCatches) {
-      await listener(batch, serverCatch);
-    }
+  const uploadedIds = new Set(
+    storedCatches.filter(({status}) => status === 'pending').map(({id}) => id),
+  );
+  for (const feature of features) {
+    await feature.afterCatchesSynced?.(batch, {
+      serverCatches: visibleCatches,
+      uploadedIds,
+    });
   }
 };
 

@@ -1,4 +1,4 @@
-import type {Catch} from '@tailspan/core/catches/catch';
+import type {Catch} from './catch';
 
 type CaptureTime = Pick<Catch, 'capturedAt' | 'utcOffsetMinutes'>;
 

@@ -1,0 +1,8 @@
+import {getErrorCode} from '../database/databaseErrors';
+
+/** For the rejection of a pipeline into a response: a client that stops reading is not a server fault. */
+export const ignoreClientDisconnect = (error: unknown): void => {
+  if (getErrorCode(error) !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
+};
