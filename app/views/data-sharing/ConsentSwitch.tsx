@@ -8,7 +8,6 @@ import {
 } from '../../database/tables/science';
 import {useAsyncAction} from '../../helpers/useAsyncAction';
 import {useDateFormat} from '../../helpers/useDateFormat';
-import {commonMessages} from '../../i18n/commonMessages';
 import {useAccountContext, useSyncStatus} from '../../session/hooks';
 import {grantConsent, withdrawConsent} from '../../sync/science/consentActions';
 import {grantErrorMessages, messages} from './messages';
@@ -57,7 +56,7 @@ export const ConsentSwitch = ({state}: ConsentSwitchProps) => {
           loading={isSyncing}
           message={intl.formatMessage(messages.withdrawalPending)}
           action={{
-            label: intl.formatMessage(commonMessages.retry),
+            label: intl.formatMessage(messages.syncNow),
             onPress: runWithdrawal,
           }}
         />

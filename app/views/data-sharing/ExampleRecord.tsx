@@ -1,6 +1,5 @@
 import {getCellBounds} from '@tailspan/core/science/gridCell';
 import type {RecordValues} from '@tailspan/core/science/scienceRecord';
-import {getDistanceM} from '@tailspan/core/trips/coordinates';
 import {type MessageDescriptor, useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Banner} from '../../components/Banner';
@@ -10,6 +9,7 @@ import {Text} from '../../components/Text';
 import {useDateFormat} from '../../helpers/useDateFormat';
 import {useSpeciesName} from '../../helpers/useSpeciesName';
 import {useUnitFormat} from '../../helpers/useUnitFormat';
+import {useUnitSystem} from '../../helpers/useUnitSystem';
 import {GridIllustration} from './GridIllustration';
 import {messages} from './messages';
 
@@ -22,10 +22,6 @@ const EXAMPLE: RecordValues = {
 };
 
 const {south, north, west, east} = getCellBounds(EXAMPLE.gridCell);
-const CELL_HEIGHT_M = getDistanceM(
-  {lat: south, lon: west},
-  {lat: north, lon: west},
-);
 
 const styles = StyleSheet.create({
   cell: {flexDirection: 'row', alignItems: 'center', gap: 16},
@@ -36,7 +32,8 @@ export const ExampleRecord = () => {
   const intl = useIntl();
   const getSpeciesName = useSpeciesName();
   const {formatDate} = useDateFormat();
-  const {formatLength, formatDistance} = useUnitFormat();
+  const {formatLength} = useUnitFormat();
+  const unitSystem = useUnitSystem();
 
   const formatDegrees = (degrees: number) =>
     intl.formatNumber(Math.abs(degrees), {minimumFractionDigits: 1});
@@ -69,6 +66,15 @@ export const ExampleRecord = () => {
 
   return (
     <Section title={intl.formatMessage(messages.exampleTitle)}>
+      <View style={styles.cell}>
+        <GridIllustration />
+        <View style={styles.cellTexts}>
+          <Text bold>{intl.formatMessage(messages.cellTitle)}</Text>
+          <Text color="secondaryText">
+            {intl.formatMessage(messages.cellSize, {unitSystem})}
+          </Text>
+        </View>
+      </View>
       <View>
         <TableHeader columns={columns} />
         {Object.entries(rows).map(([name, [label, value]]) => (
@@ -82,17 +88,6 @@ export const ExampleRecord = () => {
       <Text variant="caption" color="secondaryText">
         {intl.formatMessage(messages.exampleNote)}
       </Text>
-      <View style={styles.cell}>
-        <GridIllustration />
-        <View style={styles.cellTexts}>
-          <Text bold>{intl.formatMessage(messages.cellTitle)}</Text>
-          <Text color="secondaryText">
-            {intl.formatMessage(messages.cellSize, {
-              distance: formatDistance(CELL_HEIGHT_M),
-            })}
-          </Text>
-        </View>
-      </View>
       <Banner icon="lock" message={intl.formatMessage(messages.neverShared)} />
     </Section>
   );

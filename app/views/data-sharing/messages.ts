@@ -32,6 +32,7 @@ export const messages = defineMessages({
     defaultMessage:
       'Sharing is off on this phone. Your account will be updated at the next sync.',
   },
+  syncNow: {id: 'dataSharing.syncNow', defaultMessage: 'Sync now'},
   exampleTitle: {
     id: 'dataSharing.exampleTitle',
     defaultMessage: 'What one record holds',
@@ -58,7 +59,7 @@ export const messages = defineMessages({
   cellSize: {
     id: 'dataSharing.cellSize',
     defaultMessage:
-      'Each square is {distance} from north to south. A record doesn’t say where in it you fished.',
+      'Each map square is about {unitSystem, select, imperial {7 miles} other {11 km}} from north to south. A record doesn’t say where in it you fished.',
   },
   exampleNote: {
     id: 'dataSharing.exampleNote',

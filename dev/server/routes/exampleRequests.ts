@@ -3,6 +3,7 @@ import {generateSerial} from '@tailspan/core/products/serial';
 import type {JsonSchema, Route} from './listRoutes';
 
 const HOUR_MS = 3_600_000;
+const EXAMPLE_DIGEST = 'ab'.repeat(32);
 const ID_NAME_PATTERN = /^id$|Ids?$/;
 
 export type Fields = Record<string, unknown>;
@@ -32,6 +33,10 @@ const getNamedExamples = ({lat, lon}: PrivateValues): Fields => ({
   visibility: 'private',
   speciesCode: 'largemouth-bass',
   speciesCodes: [],
+  secretHash: EXAMPLE_DIGEST,
+  previousSecretHash: EXAMPLE_DIGEST,
+  secretHashes: [EXAMPLE_DIGEST],
+  secrets: [EXAMPLE_DIGEST],
   route: ['_p~iF~ps|U'],
 });
 
