@@ -32,7 +32,7 @@ runUntilSignal(async registerStop => {
 
   console.log(`
   App    ${previewUrl}
-  Inbox  ${server.inbox.url}
+  Inbox  ${server.inbox.url} (mail and SMS)
   API    ${server.url}
 
 Sign in with any address; its link arrives in the inbox. Press Ctrl+C to stop.`);

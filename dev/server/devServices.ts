@@ -10,6 +10,7 @@ import {
 } from './database';
 import {Inbox} from './inbox';
 import {findFreePort, LOOPBACK_HOST} from './listen';
+import {SmsGateway} from './smsGateway';
 import {WeatherStandIn} from './weatherStandIn';
 
 export interface DevServicesOptions {
@@ -53,8 +54,13 @@ export const startDevServices = async (
 ): Promise<DevServices> => {
   const storage = await openStorage(options.dataDirectory);
   const inbox = new Inbox();
+  const smsGateway = new SmsGateway(inbox);
   const weather = new WeatherStandIn();
-  await Promise.all([inbox.start(options.inboxPort), weather.start()]);
+  await Promise.all([
+    inbox.start(options.inboxPort),
+    smsGateway.start(),
+    weather.start(),
+  ]);
   const port = options.port ?? (await findFreePort());
   const url = `http://${LOOPBACK_HOST}:${port}`;
   const mediaDirectory = path.join(storage.directory, 'media');
@@ -77,13 +83,19 @@ export const startDevServices = async (
       LOG_LEVEL: 'error',
       SMTP_URL: inbox.smtpUrl,
       MAIL_FROM: 'Tailspan <hello@tailspan.test>',
+      ...smsGateway.getEnvironment(),
       WEATHER_URL: weather.url,
       MEDIA_DIRECTORY: mediaDirectory,
       TEMPORARY_DIRECTORY: temporaryDirectory,
       ...options.environment,
     },
     stop: async () => {
-      await Promise.all([inbox.stop(), weather.stop(), storage.close()]);
+      await Promise.all([
+        inbox.stop(),
+        smsGateway.stop(),
+        weather.stop(),
+        storage.close(),
+      ]);
     },
   };
 };

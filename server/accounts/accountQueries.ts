@@ -3,7 +3,7 @@ import type {Account} from '@tailspan/core/accounts/account';
 import type {UnitSystem} from '@tailspan/core/units/unitSystem';
 import type {EntityManager} from 'typeorm';
 import {NotFoundApiException} from '../http/api.exception';
-import {recordChange} from '../sync/changeLog';
+import {lockUser, recordChange} from '../sync/changeLog';
 import {UserEntity} from './user.entity';
 import {UserEmailEntity} from './userEmail.entity';
 
@@ -27,6 +27,12 @@ export const findEmailOwnerId = async (
   email: string,
 ): Promise<string | null> =>
   (await manager.findOneBy(UserEmailEntity, {email}))?.userId ?? null;
+
+export const findPhoneOwnerId = async (
+  manager: EntityManager,
+  phone: string,
+): Promise<string | null> =>
+  (await manager.findOneBy(UserEntity, {phone}))?.id ?? null;
 
 /** Returns the new user's id. */
 export const createAccount = async (
@@ -62,4 +68,13 @@ export const getAccount = async (
     units: user.units,
     createdAt: user.createdAt.toISOString(),
   };
+};
+
+/** Takes the user's lock, so that the returned account stays current until the transaction ends. */
+export const lockAccount = async (
+  manager: EntityManager,
+  userId: string,
+): Promise<Account> => {
+  await lockUser(manager, userId);
+  return getAccount(manager, userId);
 };

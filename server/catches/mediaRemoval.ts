@@ -1,5 +1,5 @@
 import type {EntityManager} from 'typeorm';
-import {cancelJob, enqueueJob} from '../jobs/jobQueue';
+import {cancelJob, enqueueJob, enqueueJobs} from '../jobs/jobQueue';
 import {CatchEntity} from './catch.entity';
 
 export const REMOVE_MEDIA_JOB = 'remove_unreferenced_media';
@@ -45,9 +45,10 @@ export const scheduleUserMediaRemoval = async (
     select: {id: true, mediaId: true},
     where: {userId},
   });
-  for (const {mediaId} of rows) {
-    if (mediaId) {
-      await scheduleMediaRemoval(manager, mediaId);
-    }
-  }
+  const payloads: RemoveMediaPayload[] = rows.flatMap(({mediaId}) =>
+    mediaId ? {mediaId} : [],
+  );
+  await enqueueJobs(manager, REMOVE_MEDIA_JOB, payloads, {
+    priority: REMOVAL_PRIORITY,
+  });
 };

@@ -24,6 +24,26 @@ export const enqueueJob = async (
   );
 };
 
+/** Adds a job for each payload, in one statement of the manager's transaction. */
+export const enqueueJobs = async (
+  manager: EntityManager,
+  name: string,
+  payloads: object[],
+  {priority = 0}: Pick<JobOptions, 'priority'> = {},
+): Promise<void> => {
+  const jobSpecs = payloads.map(payload => ({
+    identifier: name,
+    payload,
+    priority,
+  }));
+  await manager.query(
+    `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
+       SELECT json_populate_recordset(NULL::graphile_worker.job_spec, $1)
+     ))`,
+    [JSON.stringify(jobSpecs)],
+  );
+};
+
 /** Removes the job with this key. Returns false if it has already started or finished. */
 export const cancelJob = async (
   manager: EntityManager,

@@ -1,7 +1,7 @@
 import {Inject, Injectable} from '@nestjs/common';
 import type {CommonErrorCode} from '@tailspan/core/api/errors';
 import {RateLimiterPostgres} from 'rate-limiter-flexible';
-import {DataSource} from 'typeorm';
+import {DataSource, type EntityManager} from 'typeorm';
 import {ApiException} from '../http/api.exception';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {signText} from '../settings/signing';
@@ -57,8 +57,23 @@ export class RateLimiterService {
     });
   }
 
-  /** Hashed, so that the table holds no email, phone number or IP address. */
+  /** Deletes the subjects' counters of every limit, in the manager's transaction. */
+  async deleteCounters(
+    manager: EntityManager,
+    subjects: string[],
+  ): Promise<void> {
+    await manager.query(
+      "DELETE FROM rate_limits WHERE split_part(key, ':', 1) = ANY($1)",
+      [subjects.map(subject => this.hashSubject(subject))],
+    );
+  }
+
   private getKey({name}: RateLimit, subject: string): string {
-    return `${name}:${signText(this.settings, `rate limit ${name}`, subject)}`;
+    return `${this.hashSubject(subject)}:${name}`;
+  }
+
+  /** Hashed, so that the table holds no email, phone number or IP address. */
+  private hashSubject(subject: string): string {
+    return signText(this.settings, 'rate limit', subject);
   }
 }
