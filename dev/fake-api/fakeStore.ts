@@ -121,6 +121,24 @@ export class FakeStore {
     });
   }
 
+  /** Finds the owner of an email or phone number. */
+  findAccountByMethod(method: string): Account | undefined {
+    return [...this.accounts.values()].find(
+      ({emails, phone}) => emails.includes(method) || phone === method,
+    );
+  }
+
+  deleteAccount(accountId: string): void {
+    this.events.emit('accountDeleted', accountId);
+    for (const {id} of this.listRecords<Catch>(accountId, 'catch')) {
+      this.events.emit('catchDeleted', accountId, id);
+    }
+    for (const {kind, id} of this.listRows(accountId)) {
+      this.rows.delete(`${accountId}/${kind}/${id}`);
+    }
+    this.accounts.delete(accountId);
+  }
+
   createSession(account: Account, isNewAccount = false): SignInResult {
     const sessionToken = randomUUID();
     this.accountIdsBySessionToken.set(sessionToken, account.id);

@@ -1,4 +1,3 @@
-import {accountEditSchema} from '@tailspan/core/accounts/account';
 import {parseInput} from '@tailspan/core/api/parseInput';
 import {
   emailLinkRequestSchema,
@@ -20,9 +19,7 @@ export const registerAuthRoutes: RegisterRoutes = (router, store) => {
   router.post('/auth/verify', (request, response) => {
     const {token, units} = parseInput(verifyRequestSchema, request.body);
     const email = signInLinks.redeemLink(token);
-    const existingAccount = [...store.accounts.values()].find(({emails}) =>
-      emails.includes(email),
-    );
+    const existingAccount = store.findAccountByMethod(email);
     const account = existingAccount ?? store.createAccount(email, units);
     response.json(store.createSession(account, !existingAccount));
   });
@@ -41,15 +38,5 @@ export const registerAuthRoutes: RegisterRoutes = (router, store) => {
       }
     }
     response.status(204).end();
-  });
-
-  router.get('/account', (request, response) => {
-    response.json(store.authenticate(request));
-  });
-
-  router.patch('/account', (request, response) => {
-    const account = store.authenticate(request);
-    const edit = parseInput(accountEditSchema, request.body);
-    response.json(store.putAccount({...account, ...edit}));
   });
 };
