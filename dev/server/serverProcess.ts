@@ -51,6 +51,10 @@ export class ServerProcess {
     return this.sendSignal('SIGTERM');
   }
 
+  get pid(): number | undefined {
+    return this.child?.pid;
+  }
+
   isRunning(): boolean {
     return this.child?.exitCode === null && this.child.signalCode === null;
   }
