@@ -39,14 +39,19 @@ const sampleArc = (
   return sum;
 };
 
-/** Compares square roots, on which a ball's own shading pulls its edge inward less than on raw levels. */
+const getShadingDivisor = ([red, green, blue]: Color): number =>
+  Math.sqrt(0.299 * red + 0.587 * green + 0.114 * blue + LEVEL_OFFSET);
+
+/**
+ * Dividing by the root of luma keeps a ball's own shading from pulling its edge inward.
+ * Chroma stays linear, so a codec's blurring of it does not move the edge either.
+ */
 const getColorDistance = (left: Color, right: Color): number => {
+  const leftDivisor = getShadingDivisor(left);
+  const rightDivisor = getShadingDivisor(right);
   let sum = 0;
   for (let channel = 0; channel < 3; channel++) {
-    sum +=
-      (Math.sqrt(left[channel] + LEVEL_OFFSET) -
-        Math.sqrt(right[channel] + LEVEL_OFFSET)) **
-      2;
+    sum += (left[channel] / leftDivisor - right[channel] / rightDivisor) ** 2;
   }
   return Math.sqrt(sum);
 };
