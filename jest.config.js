@@ -11,6 +11,8 @@ module.exports = {
     {
       displayName: 'node',
       testEnvironment: '<rootDir>/dev/jest/nodeEnvironment.js',
+      // Global lookups are slow in Jest's sandbox, and pixel loops make millions.
+      sandboxInjectedGlobals: ['Math'],
       setupFiles: ['<rootDir>/dev/jest/seedPropertyTests.js'],
       testMatch: ['<rootDir>/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', NATIVE_ADAPTER_DIRECTORY],
