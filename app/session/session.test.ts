@@ -3,6 +3,7 @@ import {
   ANGLER_EMAIL,
   createPhoneFixture,
 } from '../../dev/headless-phone/phoneFixture';
+import {waitUntil} from '../../dev/server/waitUntil';
 import {observeUnsentCatchCount} from '../database/catches/catchQueries';
 import {ownAccountTable} from '../database/tables/ownAccount';
 import {fetchProducts} from '../database/tables/products';
@@ -135,6 +136,40 @@ test('signing out revokes the session on the server', async () => {
 
   expect(await revocation).toBe('DELETE /auth/session');
   expect(api.store.accountIdsBySessionToken.size).toBe(0);
+});
+
+describe('a session that was signed out offline', () => {
+  const waitForEmptyKeychain = () =>
+    waitUntil(async () => fixture.phone.storage.secrets.size === 0);
+
+  beforeEach(async () => {
+    fixture.phone.setOnline(false);
+    await fixture.phone.session.signOut();
+    await waitUntil(
+      async () => fixture.countRequests('DELETE /auth/session') > 0,
+    );
+  });
+
+  test('is revoked on reconnecting', async () => {
+    fixture.phone.setOnline(true);
+    await waitForEmptyKeychain();
+
+    expect(fixture.api.store.accountIdsBySessionToken.size).toBe(0);
+  });
+
+  test('is revoked at the next launch', async () => {
+    fixture.phone.network.isOffline = false;
+    await fixture.phone.restart();
+    await waitForEmptyKeychain();
+
+    expect(fixture.api.store.accountIdsBySessionToken.size).toBe(0);
+  });
+
+  test('is not restored while its revocation is queued', async () => {
+    await fixture.phone.restart();
+
+    expect(fixture.phone.session.state.value.status).toBe('signedOut');
+  });
 });
 
 test('erasing an account deletes its rows, files and session', async () => {

@@ -6,11 +6,12 @@ import pLimit from 'p-limit';
 import {BehaviorSubject} from 'rxjs';
 import {createApiClient} from '../api/apiClient';
 import {openDatabase} from '../database/openDatabase';
-import {ownAccountTable} from '../database/tables/ownAccount';
 import {writeBatch} from '../database/writeBatch';
+import {putServerAccount} from '../sync/accounts/editAccount';
 import type {Clock} from '../sync/clock';
 import type {AccountContext, DataServices} from './accountContext';
 import {type OpenAccount, openAccount} from './openAccount';
+import {createSessionRevoker} from './sessionRevoker';
 import {
   deleteStoredSession,
   readStoredSession,
@@ -56,6 +57,10 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
   const state = new BehaviorSubject<SessionState>({status: 'loading'});
   const anonymousClient = createApiClient(device.apiUrl);
   const runExclusively = pLimit(1);
+  const revoker = createSessionRevoker(device);
+  const unsubscribeConnectivity = device.connectivity.subscribe(
+    isOnline => isOnline && revoker.startRevocations(),
+  );
   // WatermelonDB cannot close a database, so each is opened once and reused.
   const databases = new Map<string, Database>();
   let account: OpenAccount | null = null;
@@ -98,13 +103,10 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
   };
 
   const leaveAccount = async (): Promise<void> => {
-    if (account) {
-      // Not awaited, and allowed to fail: signing out must work offline.
-      createApiClient(device.apiUrl, {sessionToken: account.sessionToken})
-        .delete('/auth/session')
-        .catch(() => {});
-    }
-    await closeAccount(SIGNED_OUT);
+    await Promise.all([
+      account && revoker.queueRevocation(account.sessionToken),
+      closeAccount(SIGNED_OUT),
+    ]);
   };
 
   const restore = async (): Promise<void> => {
@@ -126,7 +128,7 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
     const {sessionToken, isNewAccount} = result;
     const stored = {accountId: result.account.id, sessionToken};
     await writeBatch(await getDatabase(stored.accountId), batch =>
-      ownAccountTable.put(batch, [result.account]),
+      putServerAccount(batch, result.account),
     );
     await writeStoredSession(device, stored);
     if (account) {
@@ -150,7 +152,10 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
   return {
     state,
     getClient: () => account?.context.client ?? anonymousClient,
-    restore: () => runExclusively(restore),
+    restore: () => {
+      revoker.startRevocations();
+      return runExclusively(restore);
+    },
     requestEmailLink: async (email, locale) => {
       await anonymousClient.post(
         '/auth/email-link',
@@ -173,6 +178,9 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
         await runExclusively(eraseAccount, lastContext);
       }
     },
-    close: () => runExclusively(closeAccount, {status: 'loading'}),
+    close: () => {
+      unsubscribeConnectivity();
+      return runExclusively(closeAccount, {status: 'loading'});
+    },
   };
 };
