@@ -32,6 +32,8 @@ export class TripRecording {
   private readonly recorder: TripRecorder;
   private route: TripPoint[];
   private storedPointCount: number;
+  /** When the app last left the foreground; 0 if it has not since its launch. */
+  lastVisibleTime = 0;
 
   constructor(
     private readonly database: Database,
@@ -58,10 +60,6 @@ export class TripRecording {
     };
   }
 
-  getLastActivityTime(): number {
-    return Math.max(this.trip.stateChangeTime, this.points.at(-1)?.t ?? 0);
-  }
-
   /** If the write fails, its points stay in memory and go with the next one. */
   async addFix(fix: LocationFix): Promise<void> {
     // A fix from before Start or Resume is a cached one.
@@ -82,6 +80,17 @@ export class TripRecording {
     this.trip = trip;
   }
 
+  /** Pauses a trip left since an earlier day, so that it does not record the angler's home. */
+  async pauseIfAbandoned(now: number): Promise<void> {
+    const lastActivityTime = this.getLastActivityTime();
+    if (
+      this.trip.state === 'active' &&
+      now - lastActivityTime > ABANDONED_TRIP_TIMEOUT_MS
+    ) {
+      await this.setState('paused', lastActivityTime);
+    }
+  }
+
   end(time: number): Promise<Trip> {
     return this.storePoints(this.recorder.endSegment(), async batch => {
       const endedTrip = endTrip(this.trip, this.points, time);
@@ -89,6 +98,14 @@ export class TripRecording {
       await saveTrip(batch, endedTrip);
       return endedTrip;
     });
+  }
+
+  private getLastActivityTime(): number {
+    return Math.max(
+      this.trip.stateChangeTime,
+      this.points.at(-1)?.t ?? 0,
+      this.lastVisibleTime,
+    );
   }
 
   private async storePoints<TResult>(
@@ -120,7 +137,6 @@ export const createRecording = async (
   return new TripRecording(database, trip, []);
 };
 
-/** A trip left since an earlier day comes back paused, so that it does not record the angler's home. */
 export const restoreRecording = async (
   database: Database,
   now: number,
@@ -134,12 +150,6 @@ export const restoreRecording = async (
     trip,
     await fetchTripPoints(database, trip.id),
   );
-  const lastActivityTime = recording.getLastActivityTime();
-  if (
-    trip.state === 'active' &&
-    now - lastActivityTime > ABANDONED_TRIP_TIMEOUT_MS
-  ) {
-    await recording.setState('paused', lastActivityTime);
-  }
+  await recording.pauseIfAbandoned(now);
   return recording;
 };

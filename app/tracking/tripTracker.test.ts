@@ -155,6 +155,35 @@ describe('after the app is killed', () => {
   });
 });
 
+describe('after the app is suspended', () => {
+  test('a trip from the day before is paused at its last use', async () => {
+    receiver.deniedPermissions = ['backgroundLocation'];
+    await startAndWalk();
+    await setForeground(false);
+    fixture.phone.clock.timeMs += 24 * 3_600_000;
+
+    await setForeground(true);
+    await receiver.tracker.refreshAccess();
+
+    expect(receiver.getLiveTrip().trip).toMatchObject({
+      state: 'paused',
+      previousDurationMs: 101_000,
+    });
+  });
+
+  test('a long trip without location stays active while the app is in use', async () => {
+    receiver.deniedPermissions = ['location'];
+    await receiver.tracker.startTrip();
+    fixture.phone.clock.timeMs += 13 * 3_600_000;
+    await setForeground(false);
+
+    await setForeground(true);
+    await receiver.tracker.refreshAccess();
+
+    expect(receiver.getLiveTrip().trip.state).toBe('active');
+  });
+});
+
 describe('permissions', () => {
   test('with background location, a locked phone records in the service', async () => {
     await receiver.tracker.startTrip();

@@ -53,7 +53,11 @@ export class TripTracker {
       () => this.notification,
       fix => this.recordFix(fix),
     );
-    const unsubscribe = services.appState.subscribe(() => this.refreshAccess());
+    const unsubscribe = services.appState.subscribe(isForeground =>
+      this.handleVisibilityChange(isForeground).catch(error =>
+        console.warn('The trip did not follow a visibility change', error),
+      ),
+    );
     resources.closeSignal.addEventListener('abort', () => {
       unsubscribe();
       this.refreshAccess();
@@ -107,6 +111,18 @@ export class TripTracker {
     if (this.recording) {
       await this.applyChange(async () => {});
     }
+  }
+
+  /** A phone suspends an app for days without killing it, so a return counts as a launch. */
+  private async handleVisibilityChange(isForeground: boolean): Promise<void> {
+    if (!this.recording) {
+      return;
+    }
+    const now = this.resources.clock.now();
+    if (!isForeground) {
+      this.recording.lastVisibleTime = now;
+    }
+    await this.applyChange(async () => this.recording?.pauseIfAbandoned(now));
   }
 
   private applyChange<TResult>(
