@@ -1,3 +1,4 @@
+import {DiskFullError} from '../device/files';
 import {createResponseError, toApiFailure} from './apiError';
 
 test.each([
@@ -24,4 +25,8 @@ test('keeps the code and message of an API error body', () => {
 
 test('classifies a local error as transient, so that its item is kept', () => {
   expect(toApiFailure(new Error('database is locked')).kind).toBe('transient');
+});
+
+test('keeps the code of a full disk, so that a failed sync can name it', () => {
+  expect(toApiFailure(new DiskFullError()).code).toBe('disk_full');
 });

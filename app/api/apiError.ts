@@ -1,4 +1,5 @@
 import type {ApiErrorBody} from '@tailspan/core/api/errors';
+import {DiskFullError} from '../device/files';
 
 export type ApiErrorKind =
   /** No response from the API: offline, a timeout or a dropped connection. */
@@ -86,7 +87,7 @@ export const toApiFailure = (error: unknown): ApiFailure => {
   return {
     kind: 'transient',
     statusCode: null,
-    code: 'internal_error',
+    code: error instanceof DiskFullError ? error.code : 'internal_error',
     message: getErrorMessage(error),
   };
 };

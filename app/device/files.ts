@@ -1,6 +1,7 @@
 /** Thrown by any device service whose write fails for lack of storage space. */
 export class DiskFullError extends Error {
   name = 'DiskFullError';
+  readonly code = 'disk_full';
 }
 
 /**

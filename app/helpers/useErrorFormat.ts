@@ -1,7 +1,6 @@
 import {useField} from 'formik';
 import {useCallback} from 'react';
 import {useIntl, type MessageDescriptor} from 'react-intl';
-import {DiskFullError} from '../device/files';
 import {errorMessages} from '../i18n/errorMessages';
 
 /** Messages keyed by API error code or validation code. */
@@ -13,9 +12,6 @@ const findMessage = (code: string, featureMessages?: ErrorMessages) =>
   featureMessages?.[code] ?? sharedMessages[code];
 
 const findErrorMessage = (error: unknown, featureMessages?: ErrorMessages) => {
-  if (error instanceof DiskFullError) {
-    return findMessage('disk_full', featureMessages);
-  }
   // Read structurally, because RTK Query and the outbox store errors as plain objects.
   const {code = '', kind = ''}: {code?: string; kind?: string} = error ?? {};
   return (

@@ -25,6 +25,7 @@ exports.createFakeBlobUtil = () => ({
       assertAbsent(destinationPath);
       fs.renameSync(sourcePath, destinationPath);
     },
+    stat: async path => fs.statSync(path),
     unlink: async path => fs.rmSync(path, {recursive: true}),
     writeFile: jest.fn(async (path, text) => fs.writeFileSync(path, text)),
   },

@@ -6,7 +6,9 @@ import {
   writeFileSync,
 } from 'node:fs';
 import {tmpdir} from 'node:os';
+import {Platform} from 'react-native';
 import ReactNativeBlobUtil from 'react-native-blob-util';
+import {DiskFullError} from '../files';
 import {nativeFiles} from './files';
 import {nativeTransfers} from './transfers';
 
@@ -54,6 +56,8 @@ const stubDownload = (status?: number) =>
   });
 
 beforeEach(async () => {
+  Platform.OS = 'android';
+  fs.df.mockResolvedValue({free: 10_000_000_000});
   fetch.mockReset().mockImplementation(() => createTask(201));
   rootDirectory = mkdtempSync(`${tmpdir()}/tailspan-transfers-`);
   fs.dirs.DocumentDir = `${rootDirectory}/documents`;
@@ -100,6 +104,22 @@ test('sends no request for a missing file', async () => {
 
   await expect(upload).rejects.toThrow('does not exist');
   expect(fetch).not.toHaveBeenCalled();
+});
+
+test('sends no request on Android without space for a copy of the file', async () => {
+  fs.df.mockResolvedValue({free: 0});
+
+  await expect(nativeTransfers.uploadFile(UPLOAD)).rejects.toThrow(
+    DiskFullError,
+  );
+  expect(fetch).not.toHaveBeenCalled();
+});
+
+test('uploads on iOS with a full disk', async () => {
+  Platform.OS = 'ios';
+  fs.df.mockResolvedValue({free: 0});
+
+  expect(await nativeTransfers.uploadFile(UPLOAD)).toMatchObject({status: 201});
 });
 
 test('sends no request when the signal is already aborted', async () => {

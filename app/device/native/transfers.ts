@@ -1,12 +1,16 @@
+import {Platform} from 'react-native';
 import ReactNativeBlobUtil, {
   type FetchBlobResponse,
   type StatefulPromise,
 } from 'react-native-blob-util';
 import {v4 as createUuid} from 'uuid';
-import {getBaseName} from '../files';
+import {DiskFullError, getBaseName} from '../files';
 import type {DownloadRequest, Transfers, UploadRequest} from '../transfers';
 import {convertPathToUri, getAbsolutePath} from './filePaths';
 import {nativeFiles} from './files';
+
+/** Covers the text parts, and other writes made during the upload. */
+const UPLOAD_MARGIN_BYTES = 5_000_000;
 
 const runTransfer = async (
   startTask: () => StatefulPromise<FetchBlobResponse>,
@@ -25,12 +29,29 @@ const runTransfer = async (
   }
 };
 
-const uploadFile = async (request: UploadRequest) => {
-  const {url, headers, fileName, signal, onProgress} = request;
-  // For a missing file, the library on Android would upload an empty part.
+/**
+ * On Android the library copies the request body to a temporary file. If the
+ * source is missing or the copy fails, it still sends the request, incomplete.
+ */
+const assertUploadable = async (fileName: string): Promise<void> => {
   if (!(await nativeFiles.hasFile(fileName))) {
     throw new Error(`File ${fileName} does not exist`);
   }
+  if (Platform.OS !== 'android') {
+    return;
+  }
+  const {size} = await ReactNativeBlobUtil.fs.stat(getAbsolutePath(fileName));
+  const freeBytes = await nativeFiles.getFreeBytes();
+  if (freeBytes < size + UPLOAD_MARGIN_BYTES) {
+    throw new DiskFullError(
+      `Cannot upload ${size} bytes with ${freeBytes} bytes free`,
+    );
+  }
+};
+
+const uploadFile = async (request: UploadRequest) => {
+  const {url, headers, fileName, signal, onProgress} = request;
+  await assertUploadable(fileName);
   const parts = [
     ...Object.entries(request.fields).map(([name, data]) => ({name, data})),
     {
