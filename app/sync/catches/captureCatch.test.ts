@@ -2,7 +2,7 @@ import {createPhoneFixture} from '../../../dev/headless-phone/phoneFixture';
 import {createPlainJpeg} from '../../../dev/server/testAngler';
 import {DiskFullError} from '../../device/files';
 import {fetchOutboxItems} from '../outbox';
-import {setCatchLocation} from './editCatch';
+import {setCatchLocation, setCatchNotes} from './editCatch';
 
 const LAKE = {lat: 46.123, lon: -94.456};
 
@@ -89,6 +89,15 @@ test('a retake replaces the earlier catch', async () => {
 
   expect(await fixture.phone.listCatches()).toMatchObject([{id: catchId}]);
   expect(fixture.listServerCatches()).toMatchObject([{id: catchId}]);
+});
+
+test('a retake keeps the notes of the earlier catch', async () => {
+  const replacedCatchId = await fixture.capture();
+  await setCatchNotes(fixture.phone.context, replacedCatchId, 'On a spinner');
+
+  await fixture.capture({replacedCatchId});
+
+  expect(fixture.listServerCatches()).toMatchObject([{notes: 'On a spinner'}]);
 });
 
 describe('on a full disk', () => {

@@ -32,7 +32,7 @@ export interface Capture {
   location?: Coordinates | null;
   /** A fix that was requested at the shutter; storing the catch never waits for it. */
   pendingLocation?: Promise<Coordinates | null>;
-  /** For a retake: the catch to delete in the same transaction. */
+  /** For a retake: the catch to delete in the same transaction. Its notes carry over. */
   replacedCatchId?: string;
 }
 
@@ -45,11 +45,14 @@ const createPendingCatch = async (
   resources: AccountResources,
   catchId: string,
   fileName: string,
-  {mediaType, productId}: Capture,
+  {mediaType, productId, replacedCatchId}: Capture,
 ): Promise<Omit<StoredCatch, 'lat' | 'lon'>> => {
   const {database, clock} = resources;
   const product = productId
     ? await productTable.find(database, productId)
+    : null;
+  const replacedCatch = replacedCatchId
+    ? await findCatch(database, replacedCatchId)
     : null;
   return {
     ...EMPTY_MEASUREMENT,
@@ -66,7 +69,7 @@ const createPendingCatch = async (
     failReason: null,
     speciesEditedByUser: false,
     weather: null,
-    notes: '',
+    notes: replacedCatch?.notes ?? '',
     isSaved: false,
     media: null,
   };
