@@ -3,13 +3,14 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 interface AccountState {
   /** The account that this slice and the Journal filter belong to. */
   accountId: string | null;
-  activeProductId: string | null;
+  /** The marker that Capture uses. */
+  activeSerial: string | null;
   hasFinishedOnboarding: boolean;
 }
 
 const initialState: AccountState = {
   accountId: null,
-  activeProductId: null,
+  activeSerial: null,
   hasFinishedOnboarding: false,
 };
 
@@ -21,8 +22,8 @@ export const accountSlice = createSlice({
       ...initialState,
       accountId: action.payload,
     }),
-    setActiveProductId: (state, action: PayloadAction<string | null>) => {
-      state.activeProductId = action.payload;
+    setActiveSerial: (state, action: PayloadAction<string | null>) => {
+      state.activeSerial = action.payload;
     },
     finishOnboarding: state => {
       state.hasFinishedOnboarding = true;
@@ -30,15 +31,15 @@ export const accountSlice = createSlice({
   },
   selectors: {
     selectAccountId: state => state.accountId,
-    selectActiveProductId: state => state.activeProductId,
+    selectActiveSerial: state => state.activeSerial,
     selectHasFinishedOnboarding: state => state.hasFinishedOnboarding,
   },
 });
 
-export const {switchAccount, setActiveProductId, finishOnboarding} =
+export const {switchAccount, setActiveSerial, finishOnboarding} =
   accountSlice.actions;
 export const {
   selectAccountId,
-  selectActiveProductId,
+  selectActiveSerial,
   selectHasFinishedOnboarding,
 } = accountSlice.selectors;

@@ -1,8 +1,8 @@
 import {combineSlices, configureStore} from '@reduxjs/toolkit';
 import {
   accountSlice,
-  selectActiveProductId,
-  setActiveProductId,
+  selectActiveSerial,
+  setActiveSerial,
   switchAccount,
 } from './account';
 import {
@@ -45,9 +45,9 @@ test('the next account inherits neither the filter nor the active product', () =
   const state = getStateAfter(
     switchAccount('first'),
     setSearchText('old bridge'),
-    setActiveProductId('product'),
+    setActiveSerial('B40-7K2-M9X'),
     switchAccount('second'),
   );
   expect(selectActiveFilterCount(state)).toBe(0);
-  expect(selectActiveProductId(state)).toBeNull();
+  expect(selectActiveSerial(state)).toBeNull();
 });

@@ -1,6 +1,7 @@
 import {type Database, Q} from '@nozbe/watermelondb';
 import {field} from '@nozbe/watermelondb/decorators';
 import type {Product} from '@tailspan/core/products/product';
+import {map} from 'rxjs';
 import type {ApiFailure} from '../../api/apiError';
 import {defineDocumentTable, DocumentModel} from '../documentTable';
 
@@ -29,5 +30,14 @@ const NEWEST_FIRST = Q.sortBy('registered_at', Q.desc);
 export const fetchProducts = (database: Database) =>
   productTable.query(database, NEWEST_FIRST);
 
+const selectFirstOfEachSerial = (products: LocalProduct[]): LocalProduct[] =>
+  products.filter(
+    product =>
+      product === products.find(({serial}) => serial === product.serial),
+  );
+
+/** Emits one product for each serial, which two offline phones may each have registered. */
 export const observeProducts = (database: Database) =>
-  productTable.observe(database, NEWEST_FIRST);
+  productTable
+    .observe(database, NEWEST_FIRST)
+    .pipe(map(selectFirstOfEachSerial));

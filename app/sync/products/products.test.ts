@@ -1,5 +1,7 @@
+import {generateSerial} from '@tailspan/core/products/serial';
+import {firstValueFrom} from 'rxjs';
 import {createPhoneFixture} from '../../../dev/headless-phone/phoneFixture';
-import {fetchProducts} from '../../database/tables/products';
+import {fetchProducts, observeProducts} from '../../database/tables/products';
 import {registerProduct} from './registerProduct';
 import {removeProduct} from './removeProduct';
 
@@ -51,4 +53,40 @@ test('a refused removal shows the product again, with the refusal', async () => 
   expect(await listProducts()).toMatchObject([
     {id: product.id, refusal: {action: 'remove'}},
   ]);
+});
+
+describe('a serial that two offline phones have registered', () => {
+  const serial = generateSerial('bar');
+
+  const listShownProducts = async () => {
+    const products = observeProducts(fixture.phone.context.database);
+    return (await firstValueFrom(products)).filter(
+      product => product.serial === serial,
+    );
+  };
+
+  beforeEach(async () => {
+    const phones = [await fixture.startPhone(), fixture.phone];
+    for (const phone of phones) {
+      phone.setOnline(false);
+      await registerProduct(phone.context, serial);
+    }
+    for (const phone of phones) {
+      phone.setOnline(true);
+      await phone.waitUntilIdle();
+    }
+  });
+
+  test('is shown once', async () => {
+    expect(await listShownProducts()).toHaveLength(1);
+  });
+
+  test('is gone after one removal', async () => {
+    const [product] = await listShownProducts();
+
+    await removeProduct(fixture.phone.context, product.id);
+    await fixture.phone.waitUntilIdle();
+
+    expect(await listShownProducts()).toEqual([]);
+  });
 });

@@ -1,5 +1,5 @@
 import type {Product} from '@tailspan/core/products/product';
-import {productTable} from '../../database/tables/products';
+import {fetchProducts, productTable} from '../../database/tables/products';
 import {writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
 import {enqueue, type OutboxOperation} from '../outbox';
@@ -20,15 +20,18 @@ export const removeProductOperation: OutboxOperation<Product> = {
     ),
 };
 
-/** Catches already captured with the product are still measured with it. */
+/** Removes every registration of the product's serial. Catches already captured are still measured with it. */
 export const removeProduct = (
   {database}: AccountResources,
   productId: string,
 ): Promise<void> =>
   writeBatch(database, async batch => {
-    const product = await productTable.find(database, productId);
-    if (product) {
-      await productTable.remove(batch, [productId]);
-      await enqueue(batch, removeProductOperation, productId, product);
+    const products = await fetchProducts(database);
+    const removedSerial = products.find(({id}) => id === productId)?.serial;
+    for (const product of products) {
+      if (product.serial === removedSerial) {
+        await productTable.remove(batch, [product.id]);
+        await enqueue(batch, removeProductOperation, product.id, product);
+      }
     }
   });

@@ -12,7 +12,7 @@ import {Touchable} from '../../components/Touchable';
 import {MIN_TARGET_SIZE} from '../../helpers/theme';
 import {useAppNavigation} from '../../navigation/hooks';
 import {useProducts} from '../../session/hooks';
-import {setActiveProductId} from '../../store/account';
+import {setActiveSerial} from '../../store/account';
 import {useAppDispatch} from '../../store/hooks';
 import {markerMessages} from '../product-registration/markerMessages';
 import {messages} from './messages';
@@ -43,15 +43,15 @@ export const ActiveMarker = ({product}: ActiveMarkerProps) => {
   const name = intl.formatMessage(markerMessages[product.model]);
   const sheetTitle = intl.formatMessage(messages.markerSheetTitle);
 
-  const choices = products.map(({id, model, serial}) => ({
-    value: id,
+  const choices = products.map(({model, serial}) => ({
+    value: serial,
     label: intl.formatMessage(markerMessages[model]),
     caption: serial,
     illustration: <MarkerIllustration model={model} />,
   }));
 
-  const selectProduct = (productId: string) => {
-    dispatch(setActiveProductId(productId));
+  const selectProduct = (serial: string) => {
+    dispatch(setActiveSerial(serial));
     setIsSheetOpen(false);
   };
 
@@ -77,7 +77,7 @@ export const ActiveMarker = ({product}: ActiveMarkerProps) => {
           <ChoiceSquares
             label={sheetTitle}
             choices={choices}
-            value={product.id}
+            value={product.serial}
             onChange={selectProduct}
           />
           <Button

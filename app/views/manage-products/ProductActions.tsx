@@ -4,7 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {IconButton} from '../../components/IconButton';
-import {setActiveProductId} from '../../store/account';
+import {setActiveSerial} from '../../store/account';
 import {useAppDispatch} from '../../store/hooks';
 import {markerMessages} from '../product-registration/markerMessages';
 import {messages as registrationMessages} from '../product-registration/messages';
@@ -21,7 +21,7 @@ interface ProductActionsProps {
 }
 
 export const ProductActions = ({
-  product: {id, model, serial},
+  product: {model, serial},
   isActive,
 }: ProductActionsProps) => {
   const intl = useIntl();
@@ -51,7 +51,7 @@ export const ProductActions = ({
             name,
             serial,
           })}
-          onPress={() => dispatch(setActiveProductId(id))}
+          onPress={() => dispatch(setActiveSerial(serial))}
         />
       )}
     </View>

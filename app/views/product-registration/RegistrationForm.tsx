@@ -16,7 +16,7 @@ import {MarkerIllustration} from '../../components/illustrations/MarkerIllustrat
 import {Screen} from '../../components/Screen';
 import {useAsyncAction} from '../../helpers/useAsyncAction';
 import {useAccountContext} from '../../session/hooks';
-import {setActiveProductId} from '../../store/account';
+import {setActiveSerial} from '../../store/account';
 import {useAppDispatch} from '../../store/hooks';
 import {registerProduct} from '../../sync/products/registerProduct';
 import {HowToGuide} from './HowToGuide';
@@ -51,7 +51,7 @@ export const RegistrationForm = ({
   const [registerSerial, isRegistering] = useAsyncAction(
     async (serial: string) => {
       const product = await registerProduct(context, serial);
-      dispatch(setActiveProductId(product.id));
+      dispatch(setActiveSerial(product.serial));
       setIsSheetOpen(false);
       showToast(intl.formatMessage(messages.registered));
       disableDiscardGuard();
