@@ -14,7 +14,7 @@ export const useSpeciesName = () => {
     (code: string | null): string =>
       code === null
         ? intl.formatMessage(commonMessages.unknownSpecies)
-        : (speciesByCode.get(code)?.commonName ?? formatCode(code)),
+        : (speciesByCode.get(code)?.localizedName ?? formatCode(code)),
     [intl, speciesByCode],
   );
 };

@@ -1,7 +1,10 @@
+import esMessages from './es/messages.json';
+import esSpeciesNames from './es/speciesNames.json';
+
 /** Translations by message id. English is empty because it is each message's defaultMessage. */
 export const catalogues = {
   en: {},
-  es: {},
+  es: esMessages,
 } satisfies Record<string, Record<string, string>>;
 
 export type Language = keyof typeof catalogues;
@@ -10,6 +13,15 @@ export type Language = keyof typeof catalogues;
 export const LANGUAGE_NAMES: Record<Language, string> = {
   en: 'English',
   es: 'Español',
+};
+
+/** Common names by species code. A species that is absent keeps the name in the server's table. */
+export const SPECIES_NAMES: Record<
+  Language,
+  Partial<Record<string, string>>
+> = {
+  en: {},
+  es: esSpeciesNames,
 };
 
 export const DEFAULT_LANGUAGE: Language = 'en';

@@ -1,5 +1,4 @@
 import type {SpeciesCandidate} from '@tailspan/core/catches/catch';
-import type {Species} from '@tailspan/core/species/species';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';
 import {FlatList} from 'react-native';
@@ -9,13 +8,15 @@ import {messages} from '../messages';
 import {CheckRow} from '../rows/CheckRow';
 import {EmptyState} from '../states/EmptyState';
 import {formatConfidence} from './formatConfidence';
-import {useSpeciesByCode} from './SpeciesProvider';
+import {useSpeciesByCode, type LocalizedSpecies} from './SpeciesProvider';
 
 const matchesSearch = (
-  {commonName, scientificName}: Species,
+  {localizedName, commonName, scientificName}: LocalizedSpecies,
   searchWords: string[],
 ) => {
-  const names = getSearchWords(`${commonName} ${scientificName}`).join(' ');
+  const names = getSearchWords(
+    `${localizedName} ${commonName} ${scientificName}`,
+  ).join(' ');
   return searchWords.every(word => names.includes(word));
 };
 
@@ -38,7 +39,7 @@ export const SpeciesSearchList = ({
   const speciesByCode = useSpeciesByCode();
   const [searchText, setSearchText] = useState('');
 
-  const getConfidence = ({code}: Species) =>
+  const getConfidence = ({code}: LocalizedSpecies) =>
     candidates.find(candidate => candidate.code === code)?.confidence;
   const searchWords = getSearchWords(searchText);
   const matchingSpecies = [...speciesByCode.values()]
@@ -48,12 +49,12 @@ export const SpeciesSearchList = ({
         (getConfidence(right) ?? -1) - (getConfidence(left) ?? -1),
     );
 
-  const renderRow = ({item: species}: {item: Species}) => {
+  const renderRow = ({item: species}: {item: LocalizedSpecies}) => {
     const confidence = getConfidence(species);
     return (
       <CheckRow
         role={role}
-        label={species.commonName}
+        label={species.localizedName}
         description={species.scientificName}
         value={
           confidence === undefined

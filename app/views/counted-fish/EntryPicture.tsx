@@ -6,8 +6,8 @@ import {Chip, ChipRow} from '../../components/Chip';
 import {ZoomablePicture} from '../../components/pictures/ZoomablePicture';
 import {Text} from '../../components/Text';
 import {PAGE_MARGIN} from '../../helpers/theme';
+import {useSpeciesName} from '../../helpers/useSpeciesName';
 import {useUnitFormat} from '../../helpers/useUnitFormat';
-import {commonMessages} from '../../i18n/commonMessages';
 import {MeasurementOverlay} from '../catch-review/MeasurementOverlay';
 import {messages as reviewMessages} from '../catch-review/messages';
 import {useContestFormat} from '../contests/useContestFormat';
@@ -25,11 +25,11 @@ interface EntryPictureProps {
 /** An entry's picture with its measurement lines, followed by its frozen figures. */
 export const EntryPicture = ({entry}: EntryPictureProps) => {
   const intl = useIntl();
+  const getSpeciesName = useSpeciesName();
   const {formatLength} = useUnitFormat();
   const {formatScore} = useContestFormat();
   const {geometry, lengthMm, recordLengthMm} = entry;
-  const species =
-    entry.speciesName ?? intl.formatMessage(commonMessages.unknownSpecies);
+  const species = getSpeciesName(entry.speciesCode);
   const length = formatLength(lengthMm);
 
   return (
@@ -55,7 +55,7 @@ export const EntryPicture = ({entry}: EntryPictureProps) => {
       <View style={styles.facts}>
         <ChipRow>
           <Chip tone="species" label={species} />
-          <Chip tone="verified" icon="check" label={length} />
+          <Chip tone="verified" icon="safety-certificate" label={length} />
           {recordLengthMm !== null && (
             <Chip
               label={intl.formatMessage(messages.percentOfRecord, {

@@ -36,7 +36,7 @@ export const DELETION_NOTICES: Record<Language, Notice> = {
   },
   es: {
     subject: 'Se eliminó tu cuenta de Tailspan',
-    text: 'Se eliminó tu cuenta, con sus capturas, fotos, salidas, publicaciones y participaciones en concursos. Este es el último correo que te enviaremos sobre ella.',
+    text: 'Se eliminó tu cuenta, con sus capturas, fotos, salidas, publicaciones y participaciones en torneos. Este es el último correo que te enviaremos sobre ella.',
   },
 };
 
