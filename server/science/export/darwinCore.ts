@@ -29,7 +29,13 @@ export type DarwinCoreColumn = (typeof DARWIN_CORE_COLUMNS)[number];
 const ELLIPSOID_MARGIN = 1.005;
 
 const formatFootprint = (gridCell: string): string => {
-  const {south, west, north, east} = getCellBounds(gridCell);
+  const bounds = getCellBounds(gridCell);
+  const [south, west, north, east] = [
+    bounds.south,
+    bounds.west,
+    bounds.north,
+    bounds.east,
+  ].map(degrees => degrees.toFixed(1));
   return `POLYGON ((${west} ${south}, ${east} ${south}, ${east} ${north}, ${west} ${north}, ${west} ${south}))`;
 };
 

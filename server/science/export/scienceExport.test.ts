@@ -163,7 +163,7 @@ describe('content', () => {
         geodeticDatum: 'EPSG:4326',
         coordinateUncertaintyInMeters: '6843',
         footprintWKT:
-          'POLYGON ((-93.5 45, -93.4 45, -93.4 45.1, -93.5 45.1, -93.5 45))',
+          'POLYGON ((-93.5 45.0, -93.4 45.0, -93.4 45.1, -93.5 45.1, -93.5 45.0))',
         dataGeneralizations: expect.stringContaining('0.1 degree'),
         dynamicProperties:
           '{"totalLengthInCentimeters":72,"estimatedGirthInCentimeters":31}',
