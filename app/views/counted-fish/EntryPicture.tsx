@@ -4,10 +4,11 @@ import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Chip, ChipRow} from '../../components/Chip';
 import {ZoomablePicture} from '../../components/pictures/ZoomablePicture';
+import {useSpeciesByCode} from '../../components/species/SpeciesProvider';
 import {Text} from '../../components/Text';
 import {PAGE_MARGIN} from '../../helpers/theme';
-import {useSpeciesName} from '../../helpers/useSpeciesName';
 import {useUnitFormat} from '../../helpers/useUnitFormat';
+import {commonMessages} from '../../i18n/commonMessages';
 import {MeasurementOverlay} from '../catch-review/MeasurementOverlay';
 import {messages as reviewMessages} from '../catch-review/messages';
 import {useContestFormat} from '../contests/useContestFormat';
@@ -25,11 +26,18 @@ interface EntryPictureProps {
 /** An entry's picture with its measurement lines, followed by its frozen figures. */
 export const EntryPicture = ({entry}: EntryPictureProps) => {
   const intl = useIntl();
-  const getSpeciesName = useSpeciesName();
+  const speciesByCode = useSpeciesByCode();
   const {formatLength} = useUnitFormat();
   const {formatScore} = useContestFormat();
   const {geometry, lengthMm, recordLengthMm} = entry;
-  const species = getSpeciesName(entry.speciesCode);
+  // An entry carries the English name that its species had when it was submitted.
+  const listedSpecies = [...speciesByCode.values()].find(
+    ({commonName}) => commonName === entry.speciesName,
+  );
+  const species =
+    listedSpecies?.localizedName ??
+    entry.speciesName ??
+    intl.formatMessage(commonMessages.unknownSpecies);
   const length = formatLength(lengthMm);
 
   return (
