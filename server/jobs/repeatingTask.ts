@@ -1,9 +1,9 @@
+import {setTimeout as sleep} from 'node:timers/promises';
 import {Logger} from '@nestjs/common';
 import {describeError} from '../logging/describeError';
 
 /** Runs a task now and again intervalMs after each run ends. A failed run is logged. */
 export class RepeatingTask {
-  private timer?: NodeJS.Timeout;
   private currentRun?: Promise<void>;
   private isStopped = false;
 
@@ -14,16 +14,23 @@ export class RepeatingTask {
   ) {}
 
   start(): void {
-    this.currentRun = this.runAndReschedule();
+    this.runUntilStopped();
   }
 
   async stop(): Promise<void> {
     this.isStopped = true;
-    clearTimeout(this.timer);
     await this.currentRun;
   }
 
-  private async runAndReschedule(): Promise<void> {
+  private async runUntilStopped(): Promise<void> {
+    while (!this.isStopped) {
+      this.currentRun = this.runOnce();
+      await this.currentRun;
+      await sleep(this.intervalMs, undefined, {ref: false});
+    }
+  }
+
+  private async runOnce(): Promise<void> {
     try {
       await this.runTask();
     } catch (error) {
@@ -31,9 +38,6 @@ export class RepeatingTask {
         msg: 'Repeating task failed',
         error: describeError(error),
       });
-    }
-    if (!this.isStopped) {
-      this.timer = setTimeout(() => this.start(), this.intervalMs).unref();
     }
   }
 }

@@ -1,7 +1,7 @@
 import {pipeline} from 'node:stream/promises';
 import type {Request, Response} from 'express';
-import {getErrorCode} from '../database/databaseErrors';
 import {ApiException, NotFoundApiException} from '../http/api.exception';
+import {ignoreClientDisconnect} from '../http/ignoreClientDisconnect';
 import type {ByteRange, MediaKey, MediaStore} from './mediaStore';
 
 const UNSATISFIABLE_RANGE = -1;
@@ -43,12 +43,6 @@ export const sendMedia = async (
       .status(206)
       .set('Content-Range', `bytes ${range.start}-${range.end}/${byteCount}`);
   }
-  try {
-    await pipeline(content, response);
-  } catch (error) {
-    // A player closes the connection whenever it seeks.
-    if (getErrorCode(error) !== 'ERR_STREAM_PREMATURE_CLOSE') {
-      throw error;
-    }
-  }
+  // A player closes the connection whenever it seeks.
+  await pipeline(content, response).catch(ignoreClientDisconnect);
 };
