@@ -9,9 +9,6 @@ export const TAG_SIZE_MM = 44;
 export const TAG_CELL_COUNT = 8;
 export const TAG_CELL_SIZE_MM = TAG_SIZE_MM / TAG_CELL_COUNT;
 
-/** Text nearer to a tag than this disturbs the detection of its edges. */
-export const TAG_TEXT_CLEARANCE_MM = 6;
-
 export interface BarTag {
   /** The tag's id in the AprilTag 36h11 family. */
   id: number;

@@ -56,6 +56,6 @@ export const combineFrames = (frames: FrameResult[]): FrameResult => {
     ...selectBestFrame(measuredFrames, lengthMm),
     lengthMm: Math.round(lengthMm * 10) / 10,
     depthMm: Math.round(depthMm * 10) / 10,
-    toleranceMm: Math.ceil(addFrameSpread(toleranceMm, lengthsMm)),
+    toleranceMm: Math.round(addFrameSpread(toleranceMm, lengthsMm)),
   };
 };

@@ -11,7 +11,7 @@ export const RIM_RAY_COUNT = 120;
 const PROFILE_REACH_STEPS = 8;
 const GRADIENT_SPAN_STEPS = 2;
 
-/** Keeps the noise of nearly black pixels out of the square root. */
+/** Keeps the noise of nearly black pixels from being amplified. */
 const LEVEL_OFFSET = 10;
 
 /** A peak this far from the fitted outline counts half. */
@@ -39,11 +39,14 @@ const sampleArc = (
   return sum;
 };
 
+/** The fourth root of luma. */
 const getShadingDivisor = ([red, green, blue]: Color): number =>
-  Math.sqrt(0.299 * red + 0.587 * green + 0.114 * blue + LEVEL_OFFSET);
+  Math.sqrt(
+    Math.sqrt(0.299 * red + 0.587 * green + 0.114 * blue + LEVEL_OFFSET),
+  );
 
 /**
- * Dividing by the root of luma keeps a ball's own shading from pulling its edge inward.
+ * Discounts brightness, so that a ball's own shading does not pull its edge inward.
  * Chroma stays linear, so a codec's blurring of it does not move the edge either.
  */
 const getColorDistance = (left: Color, right: Color): number => {
@@ -53,7 +56,7 @@ const getColorDistance = (left: Color, right: Color): number => {
   for (let channel = 0; channel < 3; channel++) {
     sum += (left[channel] / leftDivisor - right[channel] / rightDivisor) ** 2;
   }
-  return Math.sqrt(sum);
+  return Math.sqrt(sum / (leftDivisor * rightDivisor));
 };
 
 /** The centroid of a peak's upper half, which compression noise moves less than its summit. */
