@@ -77,7 +77,7 @@ describeContract(api => {
       expect(await getAccount(angler)).toMatchObject({phone});
     });
 
-    test('that no account has is answered like one that has, and gets no SMS', async () => {
+    test('that no account has is answered like one that has', async () => {
       const phone = createPhoneNumber();
 
       const {status} = await angler.api.post('/auth/phone/sign-in/send', {
@@ -86,7 +86,16 @@ describeContract(api => {
       const {data} = await postSignInCode(api, phone, '123456');
 
       expect([status, data.code]).toEqual([204, 'code_incorrect']);
-      expect(api.inbox.listMessages(phone)).toEqual([]);
+    });
+
+    test('that no account has is sent an explanation and no code', async () => {
+      const phone = createPhoneNumber();
+
+      await angler.api.post('/auth/phone/sign-in/send', {phone});
+
+      expect(api.inbox.listMessages(phone)).toMatchObject([
+        {text: expect.stringMatching(/^No Tailspan account\D+$/)},
+      ]);
     });
   });
 

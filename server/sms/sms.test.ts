@@ -1,11 +1,14 @@
 import {createServer} from 'node:http';
+import {Logger} from '@nestjs/common';
 import {
   closeHttpServer,
   listenOnLoopback,
   LOOPBACK_HOST,
 } from '../../dev/server/listen';
-import {PHONE_CODE_TEXT} from '../accounts/sign-in-methods/phoneCodeText';
-import {Logger} from '@nestjs/common';
+import {
+  PHONE_CODE_TEXT,
+  UNKNOWN_NUMBER_TEXT,
+} from '../accounts/sign-in-methods/phoneCodeText';
 import {SmsService} from './sms.service';
 
 const MESSAGE = {
@@ -52,10 +55,13 @@ test.each([
   ['en', '0', 160],
   ['es', '2', 70],
 ])(
-  'each code text in %s uses coding %s and fits one SMS',
+  'each text in %s uses coding %s and fits one SMS',
   async (language, expectedCoding, maxLength) => {
-    for (const formatText of Object.values<any>(PHONE_CODE_TEXT[language])) {
-      const {query} = await sendToGateway(formatText('123456'));
+    const codeTexts = Object.values<any>(PHONE_CODE_TEXT[language]).map(
+      formatText => formatText('123456'),
+    );
+    for (const text of [...codeTexts, UNKNOWN_NUMBER_TEXT[language]]) {
+      const {query} = await sendToGateway(text);
 
       expect(query.coding).toBe(expectedCoding);
       expect(query.text.length).toBeLessThanOrEqual(maxLength);

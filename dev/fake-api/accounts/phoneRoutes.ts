@@ -6,6 +6,7 @@ import {
 } from '@tailspan/core/accounts/signInMethods';
 import {parseInput} from '@tailspan/core/api/parseInput';
 import {generatePhoneCode} from '../../../server/accounts/sign-in-methods/generatePhoneCode';
+import {UNKNOWN_NUMBER_TEXT} from '../../../server/accounts/sign-in-methods/phoneCodeText';
 import type {RegisterRoutes} from '../fakeStore';
 import {createMethodError} from './methodError';
 
@@ -69,9 +70,7 @@ export const registerPhoneRoutes: RegisterRoutes = (router, store) => {
     const {phone} = parseInput(phoneCodeRequestSchema, request.body);
     const account = store.findAccountByMethod(phone);
     const code = issueCode(`sign-in ${phone} ${account?.id}`);
-    if (account) {
-      store.sendMessage(phone, code);
-    }
+    store.sendMessage(phone, account ? code : UNKNOWN_NUMBER_TEXT.en);
     response.status(204).end();
   });
 

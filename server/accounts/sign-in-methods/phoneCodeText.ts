@@ -20,3 +20,9 @@ export const PHONE_CODE_TEXT: Record<
       `${code}: código para añadir tu número a Tailspan. No lo compartas.`,
   },
 };
+
+/** Takes the place of a sign-in code for a number that no account has. */
+export const UNKNOWN_NUMBER_TEXT: Record<Language, string> = {
+  en: 'No Tailspan account has this number. Sign in by email, then add it in Settings.',
+  es: 'Este número no tiene cuenta de Tailspan. Entra con tu correo.',
+};

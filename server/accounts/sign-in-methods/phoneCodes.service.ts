@@ -5,7 +5,6 @@ import {
   type SignInMethodErrorCode,
 } from '@tailspan/core/accounts/signInMethods';
 import {DataSource, type EntityManager, MoreThan} from 'typeorm';
-import type {Language} from '../../http/language.decorator';
 import {ExpiredRowsService} from '../../jobs/expiredRows.service';
 import {
   type RateLimit,
@@ -23,7 +22,11 @@ import {
   HOURLY_CODES_PER_NUMBER,
   LINK_CODES_PER_ACCOUNT,
 } from './phoneCodeLimits';
-import {PHONE_CODE_TEXT, type PhoneCodePurpose} from './phoneCodeText';
+import {
+  PHONE_CODE_TEXT,
+  type PhoneCodePurpose,
+  UNKNOWN_NUMBER_TEXT,
+} from './phoneCodeText';
 import {SignInMethodException} from './signInMethod.exception';
 
 /** A code is valid only in the scope that it was sent for. */
@@ -61,8 +64,8 @@ export class PhoneCodesService implements OnModuleInit {
   }
 
   /**
-   * Replaces the scope's code, unless the send fails. Without a userId the code
-   * is stored but not sent, so that later answers are those of a known number.
+   * Replaces the scope's code, unless the send fails. Without a userId, the code is
+   * stored and another text is sent, so that no status or timing differs from a known number's.
    */
   async sendCode(scope: CodeScope, caller: Caller): Promise<void> {
     if (!this.sms.isConfigured()) {
@@ -73,9 +76,12 @@ export class PhoneCodesService implements OnModuleInit {
       await this.rateLimiter.consume(limit, subject);
     }
     const code = generatePhoneCode();
-    if (scope.userId !== null) {
-      await this.deliverCode(scope, code, caller.language);
-    }
+    await this.deliverText(
+      scope,
+      scope.userId === null
+        ? UNKNOWN_NUMBER_TEXT[caller.language]
+        : PHONE_CODE_TEXT[caller.language][scope.purpose](code),
+    );
     const scopeHash = this.hashScope(scope);
     await this.dataSource.manager.upsert(
       PhoneCodeEntity,
@@ -101,14 +107,10 @@ export class PhoneCodesService implements OnModuleInit {
     }
   }
 
-  private async deliverCode(
-    scope: CodeScope,
-    code: string,
-    language: Language,
-  ): Promise<void> {
+  private async deliverText(scope: CodeScope, text: string): Promise<void> {
     const isAccepted = await this.sms.sendSms({
       to: scope.phone,
-      text: PHONE_CODE_TEXT[language][scope.purpose](code),
+      text,
       validityMinutes: PHONE_CODE_LIFETIME_MINUTES,
     });
     if (!isAccepted) {

@@ -174,6 +174,21 @@ describe('sends', () => {
     expect((await sendLinkCode()).status).toBe(204);
   });
 
+  test('fail alike for a linked and an unknown number', async () => {
+    await linkPhone(server, angler, phone);
+    server.inbox.isRefusing = true;
+
+    const responses = [
+      await sendSignInCode(angler.api, phone),
+      await sendSignInCode(angler.api, createPhoneNumber()),
+    ];
+
+    expect(listRefusalCodes(responses)).toEqual([
+      'sms_send_failed',
+      'sms_send_failed',
+    ]);
+  });
+
   test('that fail leave the previous code valid', async () => {
     await sendLinkCode();
     server.inbox.isRefusing = true;
