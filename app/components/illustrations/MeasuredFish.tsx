@@ -1,10 +1,9 @@
-import Svg, {Circle, Path} from 'react-native-svg';
+import {Circle, Path} from 'react-native-svg';
 import {useColors, type ColorRole} from '../../helpers/theme';
 import {FishShape} from './FishShape';
+import {IllustrationFrame} from './IllustrationFrame';
 import {BALL_COLORS} from './MarkerIllustration';
 
-const VIEW_WIDTH = 208;
-const VIEW_HEIGHT = 116;
 const TICK_COUNT = 21;
 
 const RULER_PATH = Array.from(
@@ -23,18 +22,14 @@ interface MeasuredFishProps {
 
 /** The app's emblem: a fish and a ball above a ruler. */
 export const MeasuredFish = ({
-  width = VIEW_WIDTH,
+  width,
   fishColor = 'accent',
   rulerColor = 'text',
   backgroundColor = 'background',
 }: MeasuredFishProps) => {
   const colors = useColors();
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * VIEW_HEIGHT) / VIEW_WIDTH}
-      viewBox={`0 0 ${VIEW_WIDTH} ${VIEW_HEIGHT}`}>
+    <IllustrationFrame width={width}>
       <FishShape
         x={4}
         y={0}
@@ -43,6 +38,6 @@ export const MeasuredFish = ({
       />
       <Circle cx={22} cy={83} r={10} fill={BALL_COLORS.ball40} />
       <Path d={RULER_PATH} stroke={colors[rulerColor]} strokeWidth={2} />
-    </Svg>
+    </IllustrationFrame>
   );
 };

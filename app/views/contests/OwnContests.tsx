@@ -12,6 +12,7 @@ import {useAccountContext, useSyncStatus} from '../../session/hooks';
 import type {QueryResult} from '../../session/useObservable';
 import {ContestRow} from './ContestRow';
 import {messages} from './messages';
+import {PodiumIllustration} from './PodiumIllustration';
 import {UnloadedState} from './UnloadedState';
 import {useNowMs} from './useNowMs';
 
@@ -70,7 +71,7 @@ export const OwnContests = ({contestRole, query}: OwnContestsProps) => {
   }
   const emptyState = hasDownloaded ? (
     <EmptyState
-      icon="trophy"
+      illustration={<PodiumIllustration />}
       title={intl.formatMessage(EMPTY_MESSAGES[contestRole].title)}
       message={intl.formatMessage(EMPTY_MESSAGES[contestRole].message)}
     />

@@ -4,6 +4,7 @@ import {useSyncStatus} from '../../session/hooks';
 import {useAppSelector} from '../../store/hooks';
 import {selectActiveFilterCount} from '../../store/journalFilter';
 import {JournalEmptyState} from '../journal/JournalEmptyState';
+import {MapIllustration} from './MapIllustration';
 import {messages} from './messages';
 
 export const MapEmptyState = () => {
@@ -13,7 +14,7 @@ export const MapEmptyState = () => {
 
   return hasDownloaded && filterCount === 0 ? (
     <EmptyState
-      icon="environment"
+      illustration={<MapIllustration />}
       title={intl.formatMessage(messages.emptyTitle)}
       message={intl.formatMessage(messages.emptyMessage)}
     />

@@ -6,6 +6,7 @@ import {useAppNavigation} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
 import {messages as followMessages} from '../follows/messages';
 import {Feed} from './Feed';
+import {CarouselIllustration} from './CarouselIllustration';
 import {messages} from './messages';
 import {usePublishMutation} from './usePublishMutation';
 
@@ -21,7 +22,7 @@ export const Posts = () => {
 
   const emptyState = (
     <EmptyState
-      icon="picture"
+      illustration={<CarouselIllustration />}
       title={intl.formatMessage(messages.emptyTitle)}
       message={intl.formatMessage(messages.emptyMessage)}
       action={newPostAction}

@@ -14,6 +14,7 @@ import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {useSyncRefreshControl} from '../../helpers/useSyncRefreshControl';
 import {useDatabaseQuery} from '../../session/hooks';
 import {messages} from './messages';
+import {TripIllustration} from './TripIllustration';
 import {TripRow} from './TripRow';
 
 const styles = StyleSheet.create({
@@ -45,7 +46,7 @@ export const TripList = ({header, contentStyle}: TripListProps) => {
       ListHeaderComponent={trips.length > 0 ? header : undefined}
       ListEmptyComponent={
         <EmptyState
-          icon="compass"
+          illustration={<TripIllustration />}
           title={intl.formatMessage(messages.emptyTitle)}
           message={intl.formatMessage(messages.emptyMessage)}
         />
