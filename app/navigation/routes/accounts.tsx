@@ -26,6 +26,7 @@ import type {StackRoute} from '../stackRoute';
 
 export type AccountsParamList = {
   PhoneSignIn: undefined;
+  SignInPrivacyPolicy: undefined;
   Settings: undefined;
   Profile: undefined;
   SignInMethods: undefined;
@@ -45,6 +46,13 @@ export const accountsRoutes: StackRoute<AccountsParamList>[] = [
     name: 'PhoneSignIn',
     component: PhoneSignIn,
     title: signInMessages.usePhone,
+    phase: 'signedOut',
+  },
+  // A route name that both phases share would stay on the stack after a sign-in.
+  {
+    name: 'SignInPrivacyPolicy',
+    component: PrivacyPolicy,
+    title: policyMessages.title,
     phase: 'signedOut',
   },
   {name: 'Settings', component: Settings, title: messages.settings},

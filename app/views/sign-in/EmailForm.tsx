@@ -5,12 +5,14 @@ import {
 import {Formik} from 'formik';
 import {useIntl} from 'react-intl';
 import {Button} from '../../components/Button';
+import {ButtonRow} from '../../components/ButtonRow';
 import {Section} from '../../components/forms/Section';
 import {TextField} from '../../components/forms/TextField';
 import {useFormSubmit} from '../../components/forms/useFormSubmit';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useAppNavigation} from '../../navigation/hooks';
 import {useSession} from '../../session/hooks';
+import {messages as policyMessages} from '../privacy-policy/messages';
 import {messages} from './messages';
 
 interface EmailFormProps {
@@ -60,11 +62,18 @@ export const EmailForm = ({initialEmail, onSent}: EmailFormProps) => {
             loading={isSubmitting}
             onPress={submitForm}
           />
-          <Button
-            variant="text"
-            label={intl.formatMessage(messages.usePhone)}
-            onPress={() => navigation.navigate('PhoneSignIn')}
-          />
+          <ButtonRow>
+            <Button
+              variant="text"
+              label={intl.formatMessage(messages.usePhone)}
+              onPress={() => navigation.navigate('PhoneSignIn')}
+            />
+            <Button
+              variant="text"
+              label={intl.formatMessage(policyMessages.title)}
+              onPress={() => navigation.navigate('SignInPrivacyPolicy')}
+            />
+          </ButtonRow>
         </Section>
       )}
     </Formik>
