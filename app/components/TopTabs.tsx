@@ -11,7 +11,8 @@ const useStyles = createStylesHook(colors => ({
     backgroundColor: colors.background,
   },
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',
     paddingHorizontal: 4,

@@ -23,7 +23,7 @@ const useStyles = createStylesHook(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 4,
-    paddingHorizontal: 2,
+    paddingHorizontal: 4,
     paddingVertical: 16,
     borderWidth: 2,
     borderRadius: CORNER_RADIUS,

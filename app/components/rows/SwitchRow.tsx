@@ -34,7 +34,9 @@ export const SwitchRow = ({
       style={rowStyles.row}>
       <RowLabel {...labelProps} />
       <View aria-hidden style={styles.indicator}>
+        {/* Switch computes its thumb's style only on mount, hence the key. */}
         <Switch
+          key={colors.background}
           value={value}
           onColor={colors.accent}
           offColor={colors.secondaryText}

@@ -15,7 +15,7 @@ import {
 
 const TICK_LENGTH = 12;
 /** The box in which a label is centred; its margin keeps the label off the fish. */
-const LABEL_BOX = {width: 128, height: 36};
+const LABEL_BOX = {width: 144, height: 36};
 
 const styles = StyleSheet.create({
   labelBox: {

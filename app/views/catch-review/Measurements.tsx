@@ -1,8 +1,8 @@
+import type {CatchMeasurement} from '@tailspan/core/catches/catch';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {Figure, FigureGrid} from '../../components/Figure';
 import {useUnitFormat} from '../../helpers/useUnitFormat';
-import type {CatchProps} from './CatchLoader';
 import {messages} from './messages';
 import {VerifiedBadge} from './VerifiedBadge';
 
@@ -15,17 +15,19 @@ const styles = StyleSheet.create({
   },
 });
 
-export const Measurements = ({fish}: CatchProps) => {
+interface MeasurementsProps {
+  /** Another angler's catch comes without toleranceMm. */
+  fish: Pick<CatchMeasurement, 'lengthMm' | 'girthMm' | 'weightEstG'> & {
+    toleranceMm?: number | null;
+  };
+}
+
+export const Measurements = ({fish}: MeasurementsProps) => {
   const intl = useIntl();
   const {formatLength, formatTolerance, formatWeight} = useUnitFormat();
-  const {lengthMm, toleranceMm, girthMm, weightEstG} = fish;
+  const {lengthMm, toleranceMm = null, girthMm, weightEstG} = fish;
 
-  if (
-    lengthMm === null ||
-    toleranceMm === null ||
-    girthMm === null ||
-    weightEstG === null
-  ) {
+  if (lengthMm === null || girthMm === null || weightEstG === null) {
     return null;
   }
 
@@ -35,7 +37,9 @@ export const Measurements = ({fish}: CatchProps) => {
         <Figure
           label={intl.formatMessage(messages.length)}
           value={formatLength(lengthMm)}
-          suffix={formatTolerance(toleranceMm)}
+          suffix={
+            toleranceMm === null ? undefined : formatTolerance(toleranceMm)
+          }
           icon="safety-certificate"
           testID="catch-length"
         />

@@ -1,7 +1,6 @@
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {postsApi} from '../../api/postsApi';
-import {Figure, FigureGrid} from '../../components/Figure';
 import {ZoomablePicture} from '../../components/pictures/ZoomablePicture';
 import {Screen} from '../../components/Screen';
 import {PAGE_MARGIN} from '../../helpers/theme';
@@ -10,19 +9,19 @@ import {useUnitFormat} from '../../helpers/useUnitFormat';
 import {useRouteParams} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
 import {MeasurementOverlay} from '../catch-review/MeasurementOverlay';
+import {Measurements} from '../catch-review/Measurements';
 import {messages as reviewMessages} from '../catch-review/messages';
-import {VerifiedBadge} from '../catch-review/VerifiedBadge';
 import {UnloadedState} from '../contests/UnloadedState';
 
 const styles = StyleSheet.create({
-  figures: {gap: 8, padding: PAGE_MARGIN},
+  figures: {padding: PAGE_MARGIN},
 });
 
 /** One catch of a post at full size, with its measurement lines. */
 export const PostedCatch = () => {
   const intl = useIntl();
   const getSpeciesName = useSpeciesName();
-  const {formatLength, formatWeight} = useUnitFormat();
+  const {formatLength} = useUnitFormat();
   const reference = useRouteParams<'PostedCatch'>();
   const {
     data: fish,
@@ -59,24 +58,7 @@ export const PostedCatch = () => {
         )}
       />
       <View style={styles.figures}>
-        <FigureGrid>
-          <Figure
-            label={intl.formatMessage(reviewMessages.length)}
-            value={length}
-            icon="safety-certificate"
-          />
-          <Figure
-            label={intl.formatMessage(reviewMessages.girth)}
-            value={girth}
-            icon="safety-certificate"
-          />
-          <Figure
-            label={intl.formatMessage(reviewMessages.weight)}
-            value={formatWeight(fish.weightEstG)}
-            testID="catch-weight"
-          />
-          <VerifiedBadge />
-        </FigureGrid>
+        <Measurements fish={fish} />
       </View>
     </Screen>
   );

@@ -70,7 +70,7 @@ export const CarouselSlide = ({
         <Gradient colors={GRADIENT_COLORS} style={styles.gradient}>
           <ChipRow>
             <Chip tone="species" label={species} />
-            <Chip tone="verified" icon="check" label={length} />
+            <Chip tone="verified" icon="safety-certificate" label={length} />
             <Chip label={weight} />
           </ChipRow>
         </Gradient>

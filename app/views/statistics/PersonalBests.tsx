@@ -25,8 +25,8 @@ export const PersonalBests = ({bests}: PersonalBestsProps) => {
 
   const columns: TableColumn[] = [
     {title: intl.formatMessage(messages.species), flex: 2},
-    {title: intl.formatMessage(messages.longest), flex: 1.2, align: 'right'},
-    {title: intl.formatMessage(messages.ofRecord), align: 'right'},
+    {title: intl.formatMessage(messages.longest), flex: 1.3, align: 'right'},
+    {title: intl.formatMessage(messages.ofRecord), flex: 1.1, align: 'right'},
   ];
   // A source starts with its publication, before the first comma.
   const sources = new Set(

@@ -1,5 +1,5 @@
 import {useIntl} from 'react-intl';
-import {BarChart, type Bar} from '../../components/charts/BarChart';
+import {BarChart} from '../../components/charts/BarChart';
 import {Figure, FigureGrid} from '../../components/Figure';
 import {Section} from '../../components/forms/Section';
 import {Screen} from '../../components/Screen';
@@ -14,8 +14,7 @@ import {PersonalBests} from './PersonalBests';
 /** Month and hour labels are formatted from dates in an arbitrary year. */
 const LABEL_YEAR = 2001;
 
-const getPeakLabel = (bars: Bar[]) =>
-  bars.reduce((peak, bar) => (bar.count > peak.count ? bar : peak)).label;
+const getPeakIndex = (counts: number[]) => counts.indexOf(Math.max(...counts));
 
 export const Statistics = () => {
   const intl = useIntl();
@@ -39,19 +38,21 @@ export const Statistics = () => {
   }
 
   const {catchCount, speciesBests, countsByMonth, countsByHour} = statistics;
+  const formatMonth = (monthIndex: number, month: 'short' | 'long') =>
+    intl.formatDate(Date.UTC(LABEL_YEAR, monthIndex), {month, timeZone: 'UTC'});
+  const formatHour = (hour: number, minute?: '2-digit') =>
+    intl.formatDate(Date.UTC(LABEL_YEAR, 0, 1, hour), {
+      hour: 'numeric',
+      minute,
+      timeZone: 'UTC',
+    });
   const monthBars = countsByMonth.map((count, monthIndex) => ({
     count,
-    label: intl.formatDate(Date.UTC(LABEL_YEAR, monthIndex), {
-      month: 'short',
-      timeZone: 'UTC',
-    }),
+    label: formatMonth(monthIndex, 'short'),
   }));
   const hourBars = countsByHour.map((count, hour) => ({
     count,
-    label: intl.formatDate(Date.UTC(LABEL_YEAR, 0, 1, hour), {
-      hour: 'numeric',
-      timeZone: 'UTC',
-    }),
+    label: formatHour(hour),
   }));
 
   return (
@@ -68,11 +69,11 @@ export const Statistics = () => {
         />
         <Figure
           label={intl.formatMessage(messages.bestMonth)}
-          value={getPeakLabel(monthBars)}
+          value={formatMonth(getPeakIndex(countsByMonth), 'long')}
         />
         <Figure
           label={intl.formatMessage(messages.bestHour)}
-          value={getPeakLabel(hourBars)}
+          value={formatHour(getPeakIndex(countsByHour), '2-digit')}
         />
       </FigureGrid>
       {speciesBests.length > 0 && <PersonalBests bests={speciesBests} />}

@@ -1,6 +1,5 @@
 import {useIntl} from 'react-intl';
 import {View} from 'react-native';
-import {RowGroup} from '../../components/rows/RowGroup';
 import {type TableColumn, TableHeader, TableRow} from '../../components/Table';
 import {useUnitFormat} from '../../helpers/useUnitFormat';
 import {messages} from './messages';
@@ -24,17 +23,15 @@ export const UnitExamples = () => {
   ];
 
   return (
-    <RowGroup>
-      <View role="table">
-        <TableHeader columns={columns} />
-        {examples.map(({message, text}) => (
-          <TableRow
-            key={message.id}
-            columns={columns}
-            cells={[intl.formatMessage(message), text]}
-          />
-        ))}
-      </View>
-    </RowGroup>
+    <View role="table">
+      <TableHeader columns={columns} />
+      {examples.map(({message, text}) => (
+        <TableRow
+          key={message.id}
+          columns={columns}
+          cells={[intl.formatMessage(message), text]}
+        />
+      ))}
+    </View>
   );
 };
