@@ -4,25 +4,30 @@ import type {Trip, TripPoints} from '@tailspan/core/trips/trip';
 import {POINT_BATCH_SIZE} from '@tailspan/core/trips/tripSchemas';
 import type {AxiosInstance} from 'axios';
 import {replayFixes} from './replayFixes';
-import {getRiverPosition} from './riverRoute';
+import {getRiverPosition, RIVER_UTC_OFFSET_MINUTES} from './riverRoute';
 
 export interface SampleTrip extends TripPoints {
   trip: Trip;
 }
 
-/** Records a trip along the replayed river. */
+/** Records a trip along the replayed river. speedRatio is relative to the replay's speed. */
 export const createSampleTrip = ({
   durationSeconds = 300,
   startedAt = '2026-06-06T12:00:00Z',
+  speedRatio = 1,
 } = {}): SampleTrip => {
   const startTime = Date.parse(startedAt);
   const {points} = replayFixes(
     Array.from({length: durationSeconds + 1}, (_, seconds) => ({
-      ...getRiverPosition(seconds),
+      ...getRiverPosition(seconds * speedRatio),
       t: startTime + seconds * 1000,
     })),
   );
-  const openTrip = createOpenTrip(randomUUID(), startTime, -360);
+  const openTrip = createOpenTrip(
+    randomUUID(),
+    startTime,
+    RIVER_UTC_OFFSET_MINUTES,
+  );
   return {
     trip: endTrip(openTrip, points, startTime + durationSeconds * 1000),
     points,

@@ -5,6 +5,7 @@ import atlas from 'world-atlas/countries-110m.json';
 import {convertToRadians} from '@tailspan/core/trips/coordinates';
 import type {MapCamera} from '../../../../app/device/mapView';
 import {getWorldSize} from '../../../../app/views/map/mercator';
+import {RiverScenery} from './RiverScenery';
 
 const PALETTES = {
   light: {
@@ -89,6 +90,7 @@ export const Basemap = ({
         fill={palette.land}
         stroke={palette.border}
       />
+      <RiverScenery projection={projection} isDark={isDark} />
       <rect width="100%" height="100%" fill={`url(#${gridId})`} />
       <g transform={`translate(16 ${height - 14})`}>
         <path
