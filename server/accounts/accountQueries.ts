@@ -1,7 +1,7 @@
 import {randomUUID} from 'node:crypto';
 import type {Account} from '@tailspan/core/accounts/account';
 import type {UnitSystem} from '@tailspan/core/units/unitSystem';
-import type {EntityManager} from 'typeorm';
+import {type EntityManager, IsNull, Not} from 'typeorm';
 import {NotFoundApiException} from '../http/api.exception';
 import {lockUser, recordChange} from '../sync/changeLog';
 import {UserEntity} from './user.entity';
@@ -33,6 +33,12 @@ export const findPhoneOwnerId = async (
   phone: string,
 ): Promise<string | null> =>
   (await manager.findOneBy(UserEntity, {phone}))?.id ?? null;
+
+export const hasDisplayName = (
+  manager: EntityManager,
+  userId: string,
+): Promise<boolean> =>
+  manager.existsBy(UserEntity, {id: userId, displayName: Not(IsNull())});
 
 /** Returns the new user's id. */
 export const createAccount = async (

@@ -1,6 +1,7 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import type {Account, AccountEdit} from '@tailspan/core/accounts/account';
 import {DataSource} from 'typeorm';
+import {lockUser} from '../sync/changeLog';
 import {indexById, SyncService} from '../sync/sync.service';
 import {getAccount, recordAccountChange} from './accountQueries';
 import {UserEntity} from './user.entity';
@@ -24,6 +25,7 @@ export class AccountsService implements OnModuleInit {
 
   editAccount(userId: string, edit: AccountEdit): Promise<Account> {
     return this.dataSource.transaction(async manager => {
+      await lockUser(manager, userId);
       if (Object.keys(edit).length > 0) {
         await manager.update(UserEntity, {id: userId}, edit);
         await recordAccountChange(manager, userId);

@@ -4,8 +4,7 @@ import {
   Injectable,
 } from '@nestjs/common';
 import {Reflector} from '@nestjs/core';
-import type {CommonErrorCode} from '@tailspan/core/api/errors';
-import {ApiException} from '../http/api.exception';
+import {UnauthenticatedApiException} from '../http/api.exception';
 import {IS_PUBLIC, type SessionRequest} from './auth.decorators';
 import {SessionsService} from './sessions.service';
 
@@ -29,11 +28,7 @@ export class AuthGuard implements CanActivate {
     const token = parseBearerToken(request.headers.authorization);
     const session = token ? await this.sessions.findSession(token) : null;
     if (!session) {
-      throw new ApiException<CommonErrorCode>(
-        401,
-        'unauthenticated',
-        'Sign in to continue',
-      );
+      throw new UnauthenticatedApiException();
     }
     request.session = session;
     return true;

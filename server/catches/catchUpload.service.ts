@@ -1,11 +1,10 @@
 import {randomUUID} from 'node:crypto';
 import {Injectable} from '@nestjs/common';
-import type {CommonErrorCode} from '@tailspan/core/api/errors';
 import type {CatchErrorCode} from '@tailspan/core/catches/catch';
 import type {Request} from 'express';
 import pLimit from 'p-limit';
 import {DataSource, type EntityManager} from 'typeorm';
-import {ApiException} from '../http/api.exception';
+import {ApiException, IdConflictApiException} from '../http/api.exception';
 import {MediaStore} from '../media/mediaStore';
 import {TemporaryFilesService} from '../media/temporaryFiles.service';
 import {ProductEntity} from '../products/product.entity';
@@ -47,11 +46,7 @@ const isAlreadyUploaded = async (
   await assertCatchNotDeleted(manager, userId, id);
   const existing = await manager.findOneBy(CatchEntity, {id});
   if (existing && existing.userId !== userId) {
-    throw new ApiException<CommonErrorCode>(
-      409,
-      'id_conflict',
-      'This id is already in use',
-    );
+    throw new IdConflictApiException();
   }
   return existing !== null;
 };

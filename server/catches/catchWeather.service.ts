@@ -9,7 +9,7 @@ import {
   type RateLimit,
   RateLimiterService,
 } from '../rate-limits/rateLimiter.service';
-import {lockUser} from '../sync/changeLog';
+import {lockUsers} from '../sync/changeLog';
 import {WeatherService} from '../weather/weather.service';
 import {CatchEntity} from './catch.entity';
 import {getOwnCatch, updateCatch} from './catchQueries';
@@ -101,7 +101,7 @@ export class CatchWeatherService implements OnModuleInit {
       throw createUnavailableException();
     }
     await this.dataSource.transaction(async manager => {
-      await lockUser(manager, userId);
+      await lockUsers(manager, [userId]);
       // No match if the catch was moved, deleted or failed during the lookup.
       const current = await manager.findOneBy(CatchEntity, {id, lat, lon});
       if (current) {

@@ -11,7 +11,7 @@ import {JobRunnerService} from '../jobs/jobRunner.service';
 import {MediaStore} from '../media/mediaStore';
 import {TemporaryFilesService} from '../media/temporaryFiles.service';
 import {findGirthRatios} from '../species/speciesQueries';
-import {lockUser} from '../sync/changeLog';
+import {lockUsers} from '../sync/changeLog';
 import type {Measurement, Measurer, MeasureResult} from '../vision/measurer';
 import {CatchEntity} from './catch.entity';
 import {updateCatch} from './catchQueries';
@@ -119,7 +119,7 @@ export class MeasuringService implements OnModuleInit {
     result: MeasureResult,
   ): Promise<void> {
     return this.dataSource.transaction(async manager => {
-      await lockUser(manager, userId);
+      await lockUsers(manager, [userId]);
       const row = await this.findUnmeasuredCatch(manager, mediaId);
       if (row) {
         const fields =

@@ -19,6 +19,9 @@ export const getErrorCode = (error: unknown): string | undefined => {
 export const isUniqueViolation = (error: unknown): boolean =>
   getErrorCode(error) === '23505';
 
+export const isPrimaryKeyViolation = (error: unknown): boolean =>
+  isUniqueViolation(error) && /_pkey$/.test(Object(error).constraint);
+
 export const isForeignKeyViolation = (error: unknown): boolean =>
   getErrorCode(error) === '23503';
 

@@ -26,3 +26,15 @@ export class NotFoundApiException extends ApiException<'not_found'> {
     super(404, 'not_found', 'Not found');
   }
 }
+
+export class UnauthenticatedApiException extends ApiException<'unauthenticated'> {
+  constructor() {
+    super(401, 'unauthenticated', 'Sign in to continue');
+  }
+}
+
+export class IdConflictApiException extends ApiException<'id_conflict'> {
+  constructor() {
+    super(409, 'id_conflict', 'This id is already in use');
+  }
+}

@@ -10,10 +10,15 @@ import {InvalidInputError} from '@tailspan/core/api/parseInput';
 import type {Response} from 'express';
 import {
   isForeignKeyViolation,
+  isPrimaryKeyViolation,
   isTransientError,
 } from '../database/databaseErrors';
 import {describeError} from '../logging/describeError';
-import {ApiException, NotFoundApiException} from './api.exception';
+import {
+  ApiException,
+  IdConflictApiException,
+  NotFoundApiException,
+} from './api.exception';
 
 const createBody = (
   statusCode: number,
@@ -42,6 +47,10 @@ const toErrorBody = (error: unknown): ApiErrorBody => {
   // A foreign key fails when the parent row was deleted during the request.
   if (status === 404 || isForeignKeyViolation(error)) {
     return new NotFoundApiException().toBody();
+  }
+  // Two anglers who insert one id at once both pass the check that precedes the insert.
+  if (isPrimaryKeyViolation(error)) {
+    return new IdConflictApiException().toBody();
   }
   if (status === 413) {
     return createBody(413, 'request_too_large', 'The request is too large');

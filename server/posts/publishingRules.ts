@@ -1,6 +1,6 @@
 import type {NewPost} from '@tailspan/core/posts/post';
 import {type EntityManager, Not} from 'typeorm';
-import {UserEntity} from '../accounts/user.entity';
+import {hasDisplayName} from '../accounts/accountQueries';
 import {getOwnCatch} from '../catches/catchQueries';
 import {PostEntity} from './entities/post.entity';
 import {PostTombstoneEntity} from './entities/postTombstone.entity';
@@ -18,8 +18,7 @@ export const assertCanPublish = async (
   if (await manager.existsBy(PostEntity, {id, userId: Not(userId)})) {
     throw new PostException('id_conflict');
   }
-  const {displayName} = await manager.findOneByOrFail(UserEntity, {id: userId});
-  if (displayName === null) {
+  if (!(await hasDisplayName(manager, userId))) {
     throw new PostException('display_name_required');
   }
   for (const catchId of catchIds) {

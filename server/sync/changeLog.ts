@@ -1,4 +1,5 @@
 import type {EntityManager} from 'typeorm';
+import {UnauthenticatedApiException} from '../http/api.exception';
 
 export interface ChangedRecord {
   userId: string;
@@ -9,23 +10,30 @@ export interface ChangedRecord {
 /**
  * Serializes the writes of these anglers until the transaction ends. Take it
  * before any other row lock, because recordChange needs it too.
+ * Resolves to the number of those anglers who exist.
  */
 export const lockUsers = async (
   manager: EntityManager,
   userIds: string[],
-): Promise<void> => {
+): Promise<number> => {
   // The timeout frees the lock of a machine that vanishes without closing its connection.
-  await manager.query(
+  const rows = await manager.query<unknown[]>(
     `SELECT set_config('idle_in_transaction_session_timeout', '30s', true)
      FROM users WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE`,
     [userIds],
   );
+  return rows.length;
 };
 
-export const lockUser = (
+/** Locks a request's caller. Throws a 401 if the account was deleted after the session was checked. */
+export const lockUser = async (
   manager: EntityManager,
   userId: string,
-): Promise<void> => lockUsers(manager, [userId]);
+): Promise<void> => {
+  if ((await lockUsers(manager, [userId])) === 0) {
+    throw new UnauthenticatedApiException();
+  }
+};
 
 /**
  * Moves the records to the end of their owners' sync feeds.

@@ -11,6 +11,13 @@ import {lockAccount} from '../accountQueries';
 import {DELETION_NOTICES} from '../notices/noticeText';
 import {UserEntity} from '../user.entity';
 
+/** Two anglers' cascades share rows, such as mutual follows, and would deadlock on them. */
+const serializeDeletions = async (manager: EntityManager): Promise<void> => {
+  await manager.query(
+    "SELECT pg_advisory_xact_lock(hashtext('tailspan account deletion'))",
+  );
+};
+
 @Injectable()
 export class AccountDeletionService {
   constructor(
@@ -22,6 +29,7 @@ export class AccountDeletionService {
   /** Rows and sessions are gone when this resolves. Files follow, by jobs of the same transaction. */
   async deleteAccount(userId: string, language: Language): Promise<void> {
     const {emails} = await this.dataSource.transaction(async manager => {
+      await serializeDeletions(manager);
       const account = await lockAccount(manager, userId);
       await this.deleteRows(manager, account);
       return account;

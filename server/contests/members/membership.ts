@@ -1,5 +1,5 @@
-import {type EntityManager, IsNull, Not} from 'typeorm';
-import {UserEntity} from '../../accounts/user.entity';
+import type {EntityManager} from 'typeorm';
+import {hasDisplayName} from '../../accounts/accountQueries';
 import {lockUser} from '../../sync/changeLog';
 import {ContestException} from '../contest.exception';
 import {lockContests} from '../contestAccess';
@@ -21,12 +21,7 @@ export const addMember = async (
   if (await manager.existsBy(RemovalEntity, {contestId, userId})) {
     throw new ContestException('removed_from_contest');
   }
-  if (
-    !(await manager.existsBy(UserEntity, {
-      id: userId,
-      displayName: Not(IsNull()),
-    }))
-  ) {
+  if (!(await hasDisplayName(manager, userId))) {
     throw new ContestException('display_name_required');
   }
   await manager.insert(MemberEntity, {contestId, userId});
