@@ -20,10 +20,7 @@ import {MediaRemovalService} from './mediaRemoval.service';
 /** The injection token of the Measurer, which the entry point supplies. */
 export const MEASURER = Symbol('MEASURER');
 
-export const MEASURE_JOB = 'measure_catch';
-
-/** With the queue's backoff this spans about 22 hours, in which an operator can repair a fault. */
-export const MAX_MEASURING_ATTEMPTS = 12;
+const MEASURE_JOB = 'measure_catch';
 
 const LOWEST_PRIORITY = 1000;
 
@@ -45,9 +42,9 @@ export class MeasuringService implements OnModuleInit {
   onModuleInit(): void {
     this.jobRunner.registerHandler<MeasurePayload>(
       MEASURE_JOB,
-      ({mediaId}, attemptNumber) =>
+      ({mediaId}) =>
         // The removal covers a failed catch, and images written after a deletion.
-        this.measureCatch(mediaId, attemptNumber).finally(() =>
+        this.measureCatch(mediaId).finally(() =>
           this.mediaRemoval.removeUnreferencedMedia(mediaId),
         ),
       'measuring',
@@ -69,10 +66,8 @@ export class MeasuringService implements OnModuleInit {
     });
   }
 
-  private async measureCatch(
-    mediaId: string,
-    attemptNumber: number,
-  ): Promise<void> {
+  /** Only the measurer's verdict on the file fails a catch. Any error is the server's, and retries the job. */
+  private async measureCatch(mediaId: string): Promise<void> {
     const row = await this.findUnmeasuredCatch(
       this.dataSource.manager,
       mediaId,
@@ -80,10 +75,7 @@ export class MeasuringService implements OnModuleInit {
     if (!row) {
       return;
     }
-    const result: MeasureResult =
-      attemptNumber > MAX_MEASURING_ATTEMPTS
-        ? {status: 'failed', failReason: 'unreadable_media'}
-        : await this.measureOriginal(mediaId, row);
+    const result = await this.measureOriginal(mediaId, row);
     if (result.status === 'measured') {
       for (const variant of ['picture', 'overlay', 'thumbnail'] as const) {
         await this.store.writeBytes({mediaId, variant}, result.images[variant]);

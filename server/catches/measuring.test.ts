@@ -7,7 +7,7 @@ import {
 } from '../../dev/server/inspection';
 import {signInAngler, type TestAngler} from '../../dev/server/testAngler';
 import {waitUntil} from '../../dev/server/waitUntil';
-import {MAX_MEASURING_ATTEMPTS} from './measuring.service';
+import {MediaStore} from '../media/mediaStore';
 
 /** Holds each measurement while isPaused, and records the lengths in the order measured. */
 class ControlledMeasurer extends CannedMeasurer {
@@ -130,15 +130,35 @@ test('a crashed measurement is retried', async () => {
   expect((await getCatch(id)).status).toBe('measured');
 });
 
-test('a file that crashes every attempt fails instead of measuring for ever', async () => {
-  const {id} = await uploadIntoCrash();
-  await server.dataSource.query(
-    'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), attempts => $1)',
-    [MAX_MEASURING_ATTEMPTS],
-  );
-  await runDelayedJobs(server);
-  expect(await getCatch(id)).toMatchObject({
-    status: 'failed',
-    failReason: 'unreadable_media',
+describe('after a hundred attempts during an outage of the store', () => {
+  const runDuringOutage = async (storeMethod, operation) => {
+    const failingMethod = jest
+      .spyOn(server.app.get<any>(MediaStore), storeMethod)
+      .mockRejectedValue(new Error('Simulated outage'));
+    const result = await operation();
+    await waitForJobs(server);
+    await server.dataSource.query(
+      'SELECT graphile_worker.reschedule_jobs(ARRAY(SELECT id FROM graphile_worker.jobs), attempts => 100)',
+    );
+    failingMethod.mockRestore();
+    await runDelayedJobs(server);
+    return result;
+  };
+
+  test('an uploaded catch is measured', async () => {
+    const {id} = await runDuringOutage('openReadStream', () =>
+      angler.uploadCatch(),
+    );
+    expect((await getCatch(id)).status).toBe('measured');
+  });
+
+  test('the files of a deleted catch are removed', async () => {
+    const filesBefore = await listFiles(server.mediaDirectory);
+    const {id} = await angler.uploadCatch();
+    await waitForJobs(server);
+    await runDuringOutage('removeMedia', () =>
+      angler.api.delete(`/catches/${id}`),
+    );
+    expect(await listFiles(server.mediaDirectory)).toEqual(filesBefore);
   });
 });

@@ -1,5 +1,8 @@
 import type {EntityManager} from 'typeorm';
 
+// The column's maximum. With the queue's default of 25, an outage of four days would abandon a job.
+const MAX_ATTEMPT_COUNT = 32_767;
+
 export interface JobOptions {
   /** A waiting job with the same key is replaced. */
   key?: string;
@@ -17,7 +20,7 @@ export const enqueueJob = async (
 ): Promise<void> => {
   await manager.query(
     `SELECT 1 FROM graphile_worker.add_job(
-       $1, $2::json, job_key => $3, priority => $4,
+       $1, $2::json, job_key => $3, priority => $4, max_attempts => ${MAX_ATTEMPT_COUNT},
        run_at => now() + $5 * interval '1 millisecond'
      )`,
     [name, JSON.stringify(payload), key ?? null, priority, delayMs],
@@ -35,6 +38,7 @@ export const enqueueJobs = async (
     identifier: name,
     payload,
     priority,
+    max_attempts: MAX_ATTEMPT_COUNT,
   }));
   await manager.query(
     `SELECT count(*) FROM graphile_worker.add_jobs(ARRAY(
