@@ -1,13 +1,13 @@
 import {randomBytes} from 'node:crypto';
 import {Client, escapeIdentifier} from 'pg';
-import {getErrorCode} from '../../server/database/databaseErrors';
+import {getErrorCode} from '../../server/logging/getErrorCode';
 import {addDefaultDatabaseUser} from '../../server/settings/settings';
 
 const DEFAULT_DATABASE_URL = 'postgres://127.0.0.1:5432/tailspan';
 const UNKNOWN_DATABASE = '3D000';
 
 /** Its message is one line that says what to do. */
-export class DatabaseUnavailableError extends Error {
+class DatabaseUnavailableError extends Error {
   constructor(databaseUrl: string, cause: Error) {
     const {host, username} = new URL(databaseUrl);
     super(
@@ -20,7 +20,7 @@ export class DatabaseUnavailableError extends Error {
 export const getDevDatabaseUrl = (): string =>
   addDefaultDatabaseUser(process.env.DATABASE_URL || DEFAULT_DATABASE_URL);
 
-export const getDatabaseName = (databaseUrl: string): string =>
+const getDatabaseName = (databaseUrl: string): string =>
   decodeURIComponent(new URL(databaseUrl).pathname.slice(1));
 
 const replaceDatabaseName = (databaseUrl: string, name: string): string => {

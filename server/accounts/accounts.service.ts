@@ -1,8 +1,9 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import type {Account, AccountEdit} from '@tailspan/core/accounts/account';
 import {DataSource} from 'typeorm';
+import {indexById} from '../database/indexById';
 import {lockUser} from '../sync/changeLog';
-import {indexById, SyncService} from '../sync/sync.service';
+import {SyncService} from '../sync/sync.service';
 import {getAccount, recordAccountChange} from './accountQueries';
 import {UserEntity} from './user.entity';
 

@@ -4,12 +4,13 @@ import type {Catch, CatchErrorCode} from '@tailspan/core/catches/catch';
 import {getEditedFields} from '@tailspan/core/catches/catchRules';
 import type {CatchEdit} from '@tailspan/core/catches/catchSchemas';
 import {Any, DataSource, type EntityManager} from 'typeorm';
+import {indexById} from '../database/indexById';
+import {findTimePage} from '../database/timePaging';
 import {ApiException} from '../http/api.exception';
-import {formatTimeCursor, parseTimeCursor} from '../http/timeCursor';
 import {MediaUrlsService} from '../media/mediaUrls.service';
 import {SpeciesEntity} from '../species/species.entity';
 import {lockUser, recordChange} from '../sync/changeLog';
-import {indexById, SyncService} from '../sync/sync.service';
+import {SyncService} from '../sync/sync.service';
 import {CatchEntity} from './catch.entity';
 import {CatchLifecycleService} from './catchLifecycle.service';
 import {getOwnCatch, updateCatch} from './catchQueries';
@@ -58,30 +59,13 @@ export class CatchesService implements OnModuleInit {
     return toCatchResponse(row, this.mediaUrls);
   }
 
-  async listCatches(
-    userId: string,
-    {cursor, limit}: PageQuery,
-  ): Promise<Page<Catch>> {
-    const query = this.dataSource
-      .createQueryBuilder(CatchEntity, 'catch')
-      .where({userId})
-      .orderBy({'catch.capturedAt': 'DESC', 'catch.id': 'DESC'})
-      .limit(limit + 1);
-    if (cursor) {
-      query.andWhere(
-        '(catch.capturedAt, catch.id) < (:time, :id)',
-        parseTimeCursor(cursor),
-      );
-    }
-    const rows = await query.getMany();
-    const lastRow = rows.length > limit ? rows[limit - 1] : null;
-    return {
-      items: rows
-        .slice(0, limit)
-        .map(row => toCatchResponse(row, this.mediaUrls)),
-      nextCursor:
-        lastRow && formatTimeCursor({time: lastRow.capturedAt, id: lastRow.id}),
-    };
+  listCatches(userId: string, query: PageQuery): Promise<Page<Catch>> {
+    return findTimePage(
+      this.dataSource.createQueryBuilder(CatchEntity, 'fish').where({userId}),
+      'capturedAt',
+      query,
+      row => toCatchResponse(row, this.mediaUrls),
+    );
   }
 
   /** A failed catch ignores edits, because the server keeps nothing private of one. */

@@ -2,8 +2,9 @@ import {Injectable, type OnModuleInit} from '@nestjs/common';
 import type {Contest} from '@tailspan/core/contests/contest';
 import type {Entry} from '@tailspan/core/contests/entry';
 import {DataSource, In} from 'typeorm';
+import {indexById} from '../database/indexById';
 import {JobRunnerService} from '../jobs/jobRunner.service';
-import {indexById, SyncService} from '../sync/sync.service';
+import {SyncService} from '../sync/sync.service';
 import {
   CONTEST_CHANGE_JOB,
   type ContestChange,

@@ -2,6 +2,7 @@ import {
   QueryRunnerAlreadyReleasedError,
   QueryRunnerProviderAlreadyReleasedError,
 } from 'typeorm';
+import {getErrorCode} from '../logging/getErrorCode';
 
 // SQLSTATE classes 08 (connection), 40 (deadlock), 53 (resources) and 57 (shutdown), then socket errors.
 const TRANSIENT_CODE_PATTERN =
@@ -10,11 +11,6 @@ const TRANSIENT_CODE_PATTERN =
 // node-postgres gives these errors no code.
 const TRANSIENT_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
-
-export const getErrorCode = (error: unknown): string | undefined => {
-  const code = (error as {code?: unknown} | null)?.code;
-  return typeof code === 'string' ? code : undefined;
-};
 
 export const isUniqueViolation = (error: unknown): boolean =>
   getErrorCode(error) === '23505';

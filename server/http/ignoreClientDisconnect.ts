@@ -1,4 +1,4 @@
-import {getErrorCode} from '../database/databaseErrors';
+import {getErrorCode} from '../logging/getErrorCode';
 
 /** For the rejection of a pipeline into a response: a client that stops reading is not a server fault. */
 export const ignoreClientDisconnect = (error: unknown): void => {

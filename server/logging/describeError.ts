@@ -1,5 +1,5 @@
 import {QueryFailedError} from 'typeorm';
-import {getErrorCode} from '../database/databaseErrors';
+import {getErrorCode} from './getErrorCode';
 
 export interface ErrorDescription {
   type: string;

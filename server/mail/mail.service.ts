@@ -1,8 +1,8 @@
 import {Inject, Injectable, Logger} from '@nestjs/common';
 import type {AuthErrorCode} from '@tailspan/core/auth/auth';
 import {createTransport} from 'nodemailer';
-import {getErrorCode} from '../database/databaseErrors';
 import {ApiException} from '../http/api.exception';
+import {getErrorCode} from '../logging/getErrorCode';
 import {SETTINGS, type Settings} from '../settings/settings';
 
 // Shorter than the app's request timeout, so that the screen learns the cause.

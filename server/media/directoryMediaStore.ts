@@ -2,7 +2,8 @@ import {randomUUID} from 'node:crypto';
 import fs from 'node:fs/promises';
 import path from 'node:path';
 import type {Readable} from 'node:stream';
-import {getErrorCode} from '../database/databaseErrors';
+import {getErrorCode} from '../logging/getErrorCode';
+import {createPrivateDirectory} from './createPrivateDirectory';
 import {
   type ByteRange,
   getMediaPath,
@@ -13,12 +14,6 @@ import {
 const flushToDisk = async (filePath: string): Promise<void> => {
   const file = await fs.open(filePath);
   await file.sync().finally(() => file.close());
-};
-
-export const createPrivateDirectory = async (
-  directory: string,
-): Promise<void> => {
-  await fs.mkdir(directory, {recursive: true, mode: 0o700});
 };
 
 export class DirectoryMediaStore extends MediaStore {

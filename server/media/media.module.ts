@@ -1,9 +1,7 @@
 import {Global, Module} from '@nestjs/common';
 import {SETTINGS, type Settings} from '../settings/settings';
-import {
-  createPrivateDirectory,
-  DirectoryMediaStore,
-} from './directoryMediaStore';
+import {createPrivateDirectory} from './createPrivateDirectory';
+import {DirectoryMediaStore} from './directoryMediaStore';
 import {MediaStore} from './mediaStore';
 import {MediaUrlsService} from './mediaUrls.service';
 import {createS3Client, S3MediaStore} from './s3MediaStore';

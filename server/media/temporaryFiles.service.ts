@@ -9,7 +9,7 @@ import {
 } from '@nestjs/common';
 import {RepeatingTask} from '../jobs/repeatingTask';
 import {SETTINGS, type Settings} from '../settings/settings';
-import {createPrivateDirectory} from './directoryMediaStore';
+import {createPrivateDirectory} from './createPrivateDirectory';
 
 const FILE_NAME_PREFIX = 'tailspan-media-';
 const CLEANUP_INTERVAL_MS = 10 * 60 * 1000;

@@ -63,6 +63,7 @@ export class CreateContests1799400000200 implements MigrationInterface {
       CREATE INDEX ON contest_entries (contest_id, status);
       CREATE INDEX ON contest_entries (user_id, contest_id);
 
+      -- References no catch or account, so that deleting either does not lift the rejection.
       CREATE TABLE contest_rejected_pictures (
         contest_id uuid REFERENCES contests ON DELETE CASCADE,
         picture_hash bit varying,

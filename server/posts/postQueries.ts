@@ -2,8 +2,8 @@ import type {PageQuery} from '@tailspan/core/api/paging';
 import type {OverlayGeometry} from '@tailspan/core/measuring/overlayGeometry';
 import type {PostedCatch} from '@tailspan/core/posts/post';
 import type {EntityManager} from 'typeorm';
+import {getPageParameters} from '../database/timePaging';
 import type {PostEntity} from './entities/post.entity';
-import {getPageParameters} from './timePaging';
 
 export interface PostedCatchRow extends Omit<PostedCatch, 'thumbnailUrl'> {
   mediaId: string;

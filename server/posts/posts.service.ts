@@ -10,6 +10,7 @@ import {
   CatchLifecycleService,
   type CatchListener,
 } from '../catches/catchLifecycle.service';
+import {createTimePage} from '../database/timePaging';
 import {NotFoundApiException} from '../http/api.exception';
 import {MediaUrlsService} from '../media/mediaUrls.service';
 import {
@@ -23,7 +24,6 @@ import {PostTombstoneEntity} from './entities/postTombstone.entity';
 import {findPostRow, findVisibleCatchRow, listFeedRows} from './postQueries';
 import {toPost, toPostedCatchDetails} from './postResponses';
 import {assertCanPublish} from './publishingRules';
-import {createTimePage} from './timePaging';
 
 const POSTS_PER_ANGLER: RateLimit = {
   name: 'post',
@@ -81,7 +81,9 @@ export class PostsService implements OnModuleInit {
 
   async getFeed(userId: string, query: PageQuery): Promise<Page<Post>> {
     const rows = await listFeedRows(this.dataSource.manager, userId, query);
-    return createTimePage(rows, query, row => toPost(row, this.mediaUrls));
+    return createTimePage(rows, 'createdAt', query, row =>
+      toPost(row, this.mediaUrls),
+    );
   }
 
   async getPostedCatch(

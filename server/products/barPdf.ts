@@ -5,6 +5,7 @@ import {
   listBlackCells,
   TAG_SIZE_MM,
 } from '@tailspan/core/markers/barLayout';
+import {MM_PER_INCH} from '@tailspan/core/units/quantities';
 import {
   grayscale,
   PDFDocument,
@@ -15,7 +16,7 @@ import {
 } from 'pdf-lib';
 import type {Language} from '../http/language.decorator';
 
-const POINTS_PER_MM = 72 / 25.4;
+const POINTS_PER_MM = 72 / MM_PER_INCH;
 
 // Letter's long side by A4's short side, so that the page fits both without scaling.
 const PAGE_WIDTH_MM = 279;
@@ -29,7 +30,7 @@ const LABEL_FONT_SIZE = 12;
 
 const CHECK_LINES = [
   {topMm: 160, lengthMm: 200, label: '200 mm'},
-  {topMm: 178, lengthMm: 8 * 25.4, label: '8 in'},
+  {topMm: 178, lengthMm: 8 * MM_PER_INCH, label: '8 in'},
 ];
 
 const TEXT: Record<Language, {title: string; steps: string[]}> = {

@@ -5,8 +5,9 @@ import {
   type ProductRegistration,
 } from '@tailspan/core/products/product';
 import {DataSource} from 'typeorm';
+import {indexById} from '../database/indexById';
 import {lockUser, recordChange} from '../sync/changeLog';
-import {indexById, SyncService} from '../sync/sync.service';
+import {SyncService} from '../sync/sync.service';
 import {ProductEntity} from './product.entity';
 
 const toProduct = (row: ProductEntity): Product => ({

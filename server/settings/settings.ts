@@ -91,8 +91,6 @@ export type Environment = Partial<Record<keyof Settings, string>>;
 /** The injection token of Settings. */
 export const SETTINGS = Symbol('SETTINGS');
 
-export class SettingsError extends Error {}
-
 const ALL_SETTING_NAMES = Object.keys(settingsSchema.fields) as Array<
   keyof Settings
 >;
@@ -111,7 +109,7 @@ export const readSomeSettings = <TName extends keyof Settings>(
       .validateSync(values, {abortEarly: false}) as Pick<Settings, TName>;
   } catch (error) {
     throw ValidationError.isError(error)
-      ? new SettingsError(`Invalid settings: ${error.errors.join('; ')}`)
+      ? new Error(`Invalid settings: ${error.errors.join('; ')}`)
       : error;
   }
 };

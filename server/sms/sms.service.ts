@@ -1,6 +1,6 @@
 import {Inject, Injectable, Logger} from '@nestjs/common';
 import axios from 'axios';
-import {getErrorCode} from '../database/databaseErrors';
+import {getErrorCode} from '../logging/getErrorCode';
 import {SETTINGS, type Settings} from '../settings/settings';
 
 // Shorter than the app's request timeout, so that the screen learns the cause.

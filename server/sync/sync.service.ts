@@ -19,10 +19,6 @@ interface ChangeRow {
   version: string;
 }
 
-export const indexById = <TRecord extends {id: string}>(
-  records: TRecord[],
-): Map<string, TRecord> => new Map(records.map(record => [record.id, record]));
-
 @Injectable()
 export class SyncService {
   private readonly loaders = new Map<string, SyncLoader>();

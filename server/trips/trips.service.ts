@@ -4,9 +4,10 @@ import type {Trip, TripPoints} from '@tailspan/core/trips/trip';
 import type {TripUpload} from '@tailspan/core/trips/tripSchemas';
 import {DataSource, In} from 'typeorm';
 import {CatchEntity} from '../catches/catch.entity';
-import {formatTimeCursor, parseTimeCursor} from '../http/timeCursor';
+import {indexById} from '../database/indexById';
+import {findTimePage} from '../database/timePaging';
 import {lockUser, recordChange, recordChanges} from '../sync/changeLog';
-import {indexById, SyncService} from '../sync/sync.service';
+import {SyncService} from '../sync/sync.service';
 import {TripEntity} from './trip.entity';
 import {TripPointBatchEntity} from './tripPointBatch.entity';
 import {getOwnTrip, isTripIdUsed, listTripPoints, toTrip} from './tripQueries';
@@ -28,28 +29,13 @@ export class TripsService implements OnModuleInit {
     });
   }
 
-  async listTrips(
-    userId: string,
-    {cursor, limit}: PageQuery,
-  ): Promise<Page<Trip>> {
-    const query = this.dataSource
-      .createQueryBuilder(TripEntity, 'trip')
-      .where({userId})
-      .orderBy({'trip.startedAt': 'DESC', 'trip.id': 'DESC'})
-      .limit(limit + 1);
-    if (cursor) {
-      query.andWhere(
-        '(trip.startedAt, trip.id) < (:time, :id)',
-        parseTimeCursor(cursor),
-      );
-    }
-    const rows = await query.getMany();
-    const lastRow = rows.length > limit ? rows[limit - 1] : null;
-    return {
-      items: rows.slice(0, limit).map(toTrip),
-      nextCursor:
-        lastRow && formatTimeCursor({time: lastRow.startedAt, id: lastRow.id}),
-    };
+  listTrips(userId: string, query: PageQuery): Promise<Page<Trip>> {
+    return findTimePage(
+      this.dataSource.createQueryBuilder(TripEntity, 'trip').where({userId}),
+      'startedAt',
+      query,
+      toTrip,
+    );
   }
 
   getTrip(userId: string, id: string): Promise<Trip> {

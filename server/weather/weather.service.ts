@@ -5,7 +5,7 @@ import {
 } from '@tailspan/core/catches/weather';
 import axios from 'axios';
 import {array, number, object} from 'yup';
-import {getErrorCode} from '../database/databaseErrors';
+import {getErrorCode} from '../logging/getErrorCode';
 import {SETTINGS, type Settings} from '../settings/settings';
 import {describeWeatherCode} from './weatherCodes';
 

@@ -7,10 +7,10 @@ import {
 } from '@tailspan/core/contests/offsetPaging';
 import {DataSource, type EntityManager, In} from 'typeorm';
 import {UserEntity} from '../../accounts/user.entity';
+import {indexById} from '../../database/indexById';
 import {NotFoundApiException} from '../../http/api.exception';
 import {MediaUrlsService} from '../../media/mediaUrls.service';
 import {lockUsers} from '../../sync/changeLog';
-import {indexById} from '../../sync/sync.service';
 import {ContestException} from '../contest.exception';
 import {authorizeContest, lockAuthorizedContest} from '../contestAccess';
 import {recordEntryChanges} from '../contestChanges';

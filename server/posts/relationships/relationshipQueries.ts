@@ -7,8 +7,8 @@ import type {
 } from '@tailspan/core/posts/relationship';
 import type {EntityManager} from 'typeorm';
 import {haveSharedContest} from '../../contests/members/membership';
+import {createTimePage, getPageParameters} from '../../database/timePaging';
 import {NotFoundApiException} from '../../http/api.exception';
-import {createTimePage, getPageParameters} from '../timePaging';
 
 interface RelatedAnglerRow extends Omit<RelatedAngler, 'anglerId'> {
   id: string;
@@ -74,7 +74,7 @@ export const listRelatedAnglers = async (
     `SELECT count(*)::integer AS "totalCount" FROM (${LIST_QUERIES[query.list]}) related`,
     [userId],
   );
-  const page = createTimePage(rows, query, row => ({
+  const page = createTimePage(rows, 'createdAt', query, row => ({
     anglerId: row.id,
     displayName: row.displayName,
     status: row.status,
