@@ -1,4 +1,5 @@
 import path from 'node:path';
+import {DemoLogin} from './demo/demoLogin';
 import {getAvailablePort} from './developmentPorts';
 import {APP_LINK_PATH} from './preview/previewConfig';
 import {watchPreview} from './preview/watchPreview';
@@ -20,6 +21,10 @@ runUntilSignal(async registerStop => {
   });
   registerStop(server.stop);
 
+  const demoLogin = new DemoLogin(server, DATA_DIRECTORY);
+  await demoLogin.start();
+  registerStop(() => demoLogin.stop());
+
   console.log('Building the app…');
   const preview = await watchPreview(previewPort, {
     apiUrl: server.url,
@@ -27,11 +32,13 @@ runUntilSignal(async registerStop => {
       {label: 'Inbox (mail and SMS)', url: server.inbox.url},
       {label: 'API reference (OpenAPI)', url: `${server.url}/openapi.json`},
     ],
+    loginLinks: [{label: 'Sign in as the demo angler', url: demoLogin.url}],
   });
   registerStop(preview.stop);
 
   console.log(`
   App    ${previewUrl}
+  Demo   ${demoLogin.url} (signs in to a filled journal)
   Inbox  ${server.inbox.url} (mail and SMS)
   API    ${server.url}
 
