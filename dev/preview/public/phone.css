@@ -35,6 +35,14 @@ body {
   font-family: Roboto, sans-serif !important;
 }
 
+/* A phone's native back button is larger than React Navigation's web one. */
+[aria-label$=', back'] {
+  justify-content: center;
+  width: 48px;
+  height: 48px;
+  margin: 0 2px !important;
+}
+
 /* A phone's scroll indicators take no width. */
 div {
   scrollbar-width: none;
