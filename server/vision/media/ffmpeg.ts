@@ -1,9 +1,13 @@
-import {execFile} from 'node:child_process';
+import {execFile, type ExecFileException} from 'node:child_process';
 import path from 'node:path';
 import {MediaError} from './mediaError';
 
 const TIMEOUT_MS = 60_000;
 const MAX_OUTPUT_BYTES = 256 * 1024 * 1024;
+
+// ffmpeg handles SIGINT and SIGTERM, which a terminal or systemd sends to child processes too.
+const INTERRUPTED_EXIT_CODE = 255;
+const INSTALLATION_FAULT_PATTERN = /Unrecognized option|No such filter/;
 
 /**
  * Forcing the MP4/MOV demuxer and the file protocol keeps a crafted playlist
@@ -16,7 +20,13 @@ export const getInputArguments = (filePath: string): string[] => [
   ...['-i', `file:${path.resolve(filePath)}`],
 ];
 
-/** Resolves with stdout. A non-zero exit is the file's fault; a missing program or a timeout is the server's. */
+/** A missing program, a timeout and a fatal signal have no exit code. */
+const isFileFault = ({code}: ExecFileException, stderr: Buffer): boolean =>
+  typeof code === 'number' &&
+  code !== INTERRUPTED_EXIT_CODE &&
+  !INSTALLATION_FAULT_PATTERN.test(stderr.toString());
+
+/** Resolves with stdout. Rejects with a MediaError, which fails the catch, only for a fault of the file. */
 export const runFfmpegProgram = (
   program: 'ffmpeg' | 'ffprobe',
   programArguments: string[],
@@ -31,10 +41,10 @@ export const runFfmpegProgram = (
         killSignal: 'SIGKILL',
         maxBuffer: MAX_OUTPUT_BYTES,
       },
-      (error, stdout) => {
+      (error, stdout, stderr) => {
         if (!error) {
           resolve(stdout);
-        } else if (typeof error.code === 'number') {
+        } else if (isFileFault(error, stderr)) {
           reject(
             new MediaError('unreadable_media', 'The video is damaged.', {
               cause: error,
