@@ -92,7 +92,7 @@ export class CatchEntity {
   @Column('jsonb', {nullable: true})
   overlayGeometry!: OverlayGeometry | null;
 
-  /** For compareFingerprints. */
+  /** The perceptual hashes by which a contest recognizes a copy of the picture. */
   @Column('text', {nullable: true})
   fingerprint!: string | null;
 

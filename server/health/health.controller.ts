@@ -16,7 +16,7 @@ const assertHealthy = (isHealthy: boolean, message: string): void => {
   }
 };
 
-const resolvesInTime = (check: Promise<unknown>): Promise<boolean> =>
+const isResolvedInTime = (check: Promise<unknown>): Promise<boolean> =>
   Promise.race([
     check.then(
       () => true,
@@ -55,8 +55,8 @@ export class HealthController implements OnModuleDestroy {
   async checkReadiness(): Promise<typeof HEALTHY> {
     assertHealthy(!this.isShuttingDown, 'The server is shutting down');
     const [isDatabaseUp, isStoreUp] = await Promise.all([
-      resolvesInTime(this.dataSource.query('SELECT 1')),
-      resolvesInTime(this.store.checkAccess()),
+      isResolvedInTime(this.dataSource.query('SELECT 1')),
+      isResolvedInTime(this.store.checkAccess()),
     ]);
     assertHealthy(isDatabaseUp, 'The database is unreachable');
     assertHealthy(isStoreUp, 'The media store is unreachable');

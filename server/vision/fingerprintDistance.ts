@@ -11,7 +11,7 @@ export const SAME_PICTURE_MAX_DISTANCE = 64;
 /** Up to this fish distance, one is a cropped copy of the other, or a second shot of the same pose. */
 export const LOOK_ALIKE_MAX_DISTANCE = 64;
 
-export interface FingerprintDistance {
+interface FingerprintDistance {
   picture: number;
   fish: number;
 }
@@ -23,7 +23,7 @@ const parseBits = (fingerprint: string): string[] =>
     ...parseInt(digit, 16).toString(2).padStart(4, '0'),
   ]);
 
-export const getFingerprintDistance = (
+const getFingerprintDistance = (
   left: string,
   right: string,
 ): FingerprintDistance => {

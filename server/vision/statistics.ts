@@ -16,8 +16,3 @@ export const getStandardDeviation = (values: number[]): number => {
   );
   return Math.sqrt(squaredSum / Math.max(values.length - 1, 1));
 };
-
-export const getFraction = <Item>(
-  items: Item[],
-  isMatch: (item: Item) => boolean,
-): number => items.filter(isMatch).length / items.length;

@@ -56,7 +56,9 @@ export class PhoneMethodController {
   @Public()
   @Post('sign-in/send')
   @HttpCode(204)
-  @ApiOperation({summary: 'Send a sign-in code, if the number is linked'})
+  @ApiOperation({
+    summary: 'Send a sign-in code, or a notice that no account has the number',
+  })
   sendSignInCode(
     @ValidBody(phoneCodeRequestSchema) {phone}: PhoneCodeRequest,
     @ClientAddress() clientAddress: string,

@@ -19,7 +19,7 @@ const MIN_EDGE_DEVIATION_PX = 0.12;
 /** Light and background change slowly round a rim, so its errors act as about this many independent ones. */
 const INDEPENDENT_ARC_COUNT = 16;
 
-export const getAngle = (centre: Point, {x, y}: Point): number =>
+const getAngle = (centre: Point, {x, y}: Point): number =>
   Math.atan2(y - centre.y, x - centre.x);
 
 export const getPolarPoint = (
