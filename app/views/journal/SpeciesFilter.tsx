@@ -22,8 +22,12 @@ export const SpeciesFilter = () => {
   const countsByCode = new Map(
     statistics?.speciesBests.map(best => [best.speciesCode, best.catchCount]),
   );
+  const collator = new Intl.Collator(intl.locale);
   // A selected species stays listed after its last catch is gone, so that it can be deselected.
-  const codes = [...new Set([...countsByCode.keys(), ...selectedCodes])].sort();
+  const codes = [...new Set([...countsByCode.keys(), ...selectedCodes])].sort(
+    (left, right) =>
+      collator.compare(getSpeciesName(left), getSpeciesName(right)),
+  );
   const isEmpty = statistics !== undefined && codes.length === 0;
 
   return (
