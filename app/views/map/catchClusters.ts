@@ -20,17 +20,29 @@ export interface CatchCluster {
   listCatches: () => LocatedCatch[];
 }
 
-export type ClusterIndex = Supercluster<{fish: LocatedCatch}, object>;
+type ClusterLevel = Supercluster<{fish: LocatedCatch}, object>;
+
+interface ClusterIndex {
+  catches: LocatedCatch[];
+  /** Built on first use, because building all of them delays the Map's opening. */
+  levelsByZoom: Map<number, ClusterLevel>;
+}
 
 export const hasLocation = <TCatch extends Pick<CatchSummary, 'lat' | 'lon'>>(
   fish: TCatch,
 ): fish is TCatch & Coordinates => fish.lat !== null && fish.lon !== null;
 
-export const createClusterIndex = (catches: LocatedCatch[]): ClusterIndex =>
+export const createClusterIndex = (catches: LocatedCatch[]): ClusterIndex => ({
+  catches,
+  levelsByZoom: new Map(),
+});
+
+const createLevel = (catches: LocatedCatch[], zoom: number): ClusterLevel =>
   new Supercluster<{fish: LocatedCatch}, object>({
     radius: CLUSTER_RADIUS,
     extent: WORLD_SIZE_AT_ZOOM_0,
-    maxZoom: MAX_MAP_ZOOM,
+    minZoom: zoom,
+    maxZoom: zoom,
   }).load(
     catches.map(fish => ({
       type: 'Feature',
@@ -39,39 +51,61 @@ export const createClusterIndex = (catches: LocatedCatch[]): ClusterIndex =>
     })),
   );
 
+const getLevel = ({catches, levelsByZoom}: ClusterIndex, zoom: number) => {
+  const level = levelsByZoom.get(zoom) ?? createLevel(catches, zoom);
+  levelsByZoom.set(zoom, level);
+  return level;
+};
+
+const isSingleCluster = (catches: LocatedCatch[], zoom: number): boolean =>
+  createLevel(catches, zoom).getClusters([-180, -90, 180, 90], zoom).length ===
+  1;
+
+const findExpansionZoom = (catches: LocatedCatch[], clusterZoom: number) => {
+  let zoom = clusterZoom + 1;
+  while (zoom <= MAX_MAP_ZOOM && isSingleCluster(catches, zoom)) {
+    zoom++;
+  }
+  return zoom;
+};
+
+const describeCluster = (
+  level: ClusterLevel,
+  zoom: number,
+  {cluster_id: id, point_count: count}: Supercluster.ClusterProperties,
+  [lon, lat]: number[],
+): CatchCluster => {
+  const listCatches = () =>
+    level.getLeaves(id, Infinity).map(leaf => leaf.properties.fish);
+  return {
+    id,
+    coordinates: {lat, lon},
+    count,
+    getExpansionZoom: () => findExpansionZoom(listCatches(), zoom),
+    listCatches,
+  };
+};
+
 export const queryClusters = (
   index: ClusterIndex,
   bounds: WorldBounds,
-  zoom: number,
+  cameraZoom: number,
 ): (CatchCluster | LocatedCatch)[] => {
+  // A map has no width before its first layout.
+  if (bounds.width === 0) {
+    return [];
+  }
+  const zoom = Math.floor(cameraZoom + ZOOM_TOLERANCE);
+  const level = getLevel(index, zoom);
   const [southWest, northEast] = getCorners(bounds);
   const [west, east] =
     bounds.width < 1 ? [southWest.lon, northEast.lon] : [-180, 180];
 
-  return index
-    .getClusters(
-      [west, southWest.lat, east, northEast.lat],
-      zoom + ZOOM_TOLERANCE,
-    )
-    .map(
-      ({
-        geometry: {
-          coordinates: [lon, lat],
-        },
-        properties,
-      }) =>
-        'fish' in properties
-          ? properties.fish
-          : {
-              id: properties.cluster_id,
-              coordinates: {lat, lon},
-              count: properties.point_count,
-              getExpansionZoom: () =>
-                index.getClusterExpansionZoom(properties.cluster_id),
-              listCatches: () =>
-                index
-                  .getLeaves(properties.cluster_id, Infinity)
-                  .map(leaf => leaf.properties.fish),
-            },
+  return level
+    .getClusters([west, southWest.lat, east, northEast.lat], zoom)
+    .map(({geometry, properties}) =>
+      'fish' in properties
+        ? properties.fish
+        : describeCluster(level, zoom, properties, geometry.coordinates),
     );
 };

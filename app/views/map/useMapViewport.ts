@@ -8,7 +8,7 @@ import {fitCamera, getDrawnBounds, type Size} from './cameraGeometry';
 export const useMapViewport = (fitCoordinates: Coordinates[]) => {
   const [{width, height}, setSize] = useState<Size>({width: 0, height: 0});
   const fittedCamera = useMemo(
-    () => fitCamera(fitCoordinates, {width, height}),
+    () => fitCamera(width > 0 ? fitCoordinates : [], {width, height}),
     [fitCoordinates, width, height],
   );
   const [override, setOverride] = useState<{camera?: MapCamera}>({});
