@@ -53,6 +53,14 @@ export const defineDocumentTable = <
       ? []
       : createQuery(database, Q.where('id', Q.oneOf(ids))).fetch();
 
+  // Collection.find answers from its cache or by primary key, but rejects alike
+  // for a missing row and a failed read. The query tells those two apart.
+  const findModel = (database: Database, id: string) =>
+    database
+      .get<TModel>(modelClass.table)
+      .find(id)
+      .catch(async () => (await fetchModels(database, [id])).at(0));
+
   const table: DocumentTable<TDocument> = {
     modelClass,
     schema: tableSchema({
@@ -60,8 +68,10 @@ export const defineDocumentTable = <
       columns: [{name: 'document', type: 'string'}, ...columns],
     }),
 
-    find: async (database, id) =>
-      (await table.query(database, Q.where('id', id)))[0] ?? null,
+    find: async (database, id) => {
+      const model = await findModel(database, id);
+      return model ? (model.document as TDocument) : null;
+    },
 
     query: async (database, ...clauses) => {
       const models = await createQuery(database, ...clauses).fetch();

@@ -13,6 +13,17 @@ const HAS_DOWNLOADED_KEY = 'has_downloaded';
 export const hasDownloadedJournal = async ({localStorage}: Database) =>
   (await localStorage.get<boolean>(HAS_DOWNLOADED_KEY)) === true;
 
+/** A sync with nothing new writes nothing, so it also succeeds on a full disk. */
+const storeIfChanged = async (
+  {localStorage}: Database,
+  key: string,
+  value: string | boolean,
+): Promise<void> => {
+  if ((await localStorage.get(key)) !== value) {
+    await localStorage.set(key, value);
+  }
+};
+
 const downloadSpecies = async ({database, client}: AccountResources) => {
   const {data} = await client.get<SpeciesTable>('/species');
   await writeBatch(database, async batch => {
@@ -65,17 +76,18 @@ export const downloadChanges = async (
   const cursorKey = getCursorKey(resources);
   let changeCount = 0;
   while (!shouldStop()) {
+    const cursor = await localStorage.get<string>(cursorKey);
     const {data: page} = await resources.client.get<SyncPage>('/sync', {
-      params: {cursor: await localStorage.get<string>(cursorKey)},
+      params: {cursor},
     });
     if (page.speciesVersion !== (await localStorage.get(SPECIES_VERSION_KEY))) {
       await downloadSpecies(resources);
     }
     await applyChanges(resources, page.changes);
-    await localStorage.set(cursorKey, page.cursor);
+    await storeIfChanged(resources.database, cursorKey, page.cursor);
     changeCount += page.changes.length;
     if (!page.hasMore) {
-      await localStorage.set(HAS_DOWNLOADED_KEY, true);
+      await storeIfChanged(resources.database, HAS_DOWNLOADED_KEY, true);
       break;
     }
   }
