@@ -59,13 +59,15 @@ export const BrowserMapView = (props: MapViewProps) => {
   return (
     <div ref={containerRef} style={CONTAINER_STYLE} data-testid="map">
       <svg width="100%" height="100%" onClick={handleClick} aria-hidden>
-        <Basemap
-          projection={projection}
-          camera={camera}
-          height={size.height}
-          gridId={gridId}
-          isDark={isDark}
-        />
+        {size.width > 0 && (
+          <Basemap
+            projection={projection}
+            camera={camera}
+            height={size.height}
+            gridId={gridId}
+            isDark={isDark}
+          />
+        )}
         {polylines.map(({id, coordinates, color, width}) => (
           <path
             key={id}
