@@ -25,7 +25,13 @@ const rootReducer = combineSlices(
 export const createAppStore = (storage: KeyValueStorage, session: Session) =>
   configureStore({
     reducer: persistReducer(
-      {key: 'store', storage, blacklist: [baseApi.reducerPath]},
+      {
+        key: 'store',
+        storage,
+        blacklist: [baseApi.reducerPath],
+        // The default gives up after 5 s, and then overwrites the stored preferences.
+        timeout: 0,
+      },
       rootReducer,
     ),
     middleware: getDefaultMiddleware =>
