@@ -1,4 +1,4 @@
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import type {CameraHandle, CameraMode} from '../../device/camera';
 import {useDevice} from '../../device/useDevice';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
@@ -29,6 +29,17 @@ export const useCapture = ({
   const cameraRef = useRef<CameraHandle>(null);
   const [phase, setPhase] = useState<CapturePhase>('idle');
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+
+  // Android's back button would unmount the camera before it has delivered its file.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', event => {
+        if (phase !== 'idle' && event.data.action.type === 'GO_BACK') {
+          event.preventDefault();
+        }
+      }),
+    [navigation, phase],
+  );
 
   const captureMedia = async (camera: CameraHandle) => {
     setErrorMessage(null);
