@@ -62,3 +62,12 @@ export const editAccount = (
     }
     await enqueue(batch, editAccountOperation, accountId, fullEdit);
   });
+
+/** Needs a connection, because the server refuses the join or post that follows without the name. */
+export const sendDisplayName = async (
+  {client, database}: AccountResources,
+  displayName: string,
+): Promise<void> => {
+  const {data} = await client.patch<Account>('/account', {displayName});
+  await writeBatch(database, batch => putServerAccount(batch, data));
+};

@@ -1,5 +1,4 @@
 import {
-  type Account,
   displayNameSchema,
   MAX_DISPLAY_NAME_LENGTH,
 } from '@tailspan/core/accounts/account';
@@ -11,10 +10,9 @@ import {ButtonRow} from '../../components/ButtonRow';
 import {Dialog} from '../../components/dialogs/Dialog';
 import {TextField} from '../../components/forms/TextField';
 import {useFormSubmit} from '../../components/forms/useFormSubmit';
-import {ownAccountTable} from '../../database/tables/ownAccount';
-import {writeBatch} from '../../database/writeBatch';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useAccountContext} from '../../session/hooks';
+import {sendDisplayName} from '../../sync/accounts/editAccount';
 import {messages} from './messages';
 
 const formSchema = object({
@@ -27,14 +25,11 @@ interface DisplayNameDialogProps {
 
 export const DisplayNameDialog = ({onClose}: DisplayNameDialogProps) => {
   const intl = useIntl();
-  const {client, database} = useAccountContext();
+  const context = useAccountContext();
 
   const {onSubmit, errorBanner} = useFormSubmit(
     async (values: {displayName: string}) => {
-      const {data: account} = await client.patch<Account>('/account', values);
-      await writeBatch(database, batch =>
-        ownAccountTable.put(batch, [account]),
-      );
+      await sendDisplayName(context, values.displayName);
       onClose(true);
     },
   );
