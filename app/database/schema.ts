@@ -5,7 +5,6 @@ import {catchSummaryTable, catchTable} from './tables/catches';
 import {contestTables} from './tables/contests';
 import {outboxTable} from './tables/outbox';
 import {ownAccountTable} from './tables/ownAccount';
-import {postTables} from './tables/posts';
 import {productTable} from './tables/products';
 import {scienceTables} from './tables/science';
 import {speciesTable} from './tables/species';
@@ -20,7 +19,6 @@ export const tables: TableDefinition[] = [
   speciesTable,
   ...tripTables,
   ...contestTables,
-  ...postTables,
   ...scienceTables,
 ];
 

@@ -1,4 +1,4 @@
-import type {ComponentType, ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import type {Coordinates} from '@tailspan/core/trips/coordinates';
 
 export interface MapCamera {
@@ -25,6 +25,7 @@ export interface MapPolyline {
   width: number;
 }
 
+/** A north-up map that fills its parent. */
 export interface MapViewProps {
   /** The map moves here whenever a different object is passed. */
   targetCamera: MapCamera;
@@ -35,9 +36,6 @@ export interface MapViewProps {
   onCameraChange: (camera: MapCamera, isGesture: boolean) => void;
   onPress?: (coordinates: Coordinates) => void;
 }
-
-/** A north-up map that fills its parent. */
-export type MapViewComponent = ComponentType<MapViewProps>;
 
 export const MIN_MAP_ZOOM = 1;
 export const MAX_MAP_ZOOM = 19;

@@ -1,17 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useSyncExternalStore} from 'react';
-import {useDevice} from '../device/useDevice';
+import {useEffect} from 'react';
 import {useIsOnline} from '../device/useIsOnline';
-
-/** True while the screen is focused and the app is in the foreground. */
-export const useIsScreenVisible = (): boolean => {
-  const {appState} = useDevice();
-  const isForeground = useSyncExternalStore(
-    appState.subscribe,
-    appState.isForeground,
-  );
-  return useIsFocused() && isForeground;
-};
+import {useIsScreenVisible} from './useIsScreenVisible';
 
 /**
  * Refetches an RTK query when its screen becomes visible or connectivity changes.

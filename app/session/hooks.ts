@@ -1,5 +1,5 @@
 import type {Database} from '@nozbe/watermelondb';
-import {useCallback, useContext, useEffect, useMemo, useState} from 'react';
+import {useCallback, useEffect, useMemo, useState} from 'react';
 import type {Observable} from 'rxjs';
 import type {CatchFilter} from '../database/catches/catchFilter';
 import {
@@ -12,20 +12,16 @@ import {observeStatistics} from '../database/catches/statistics';
 import {ownAccountTable} from '../database/tables/ownAccount';
 import {observeProducts} from '../database/tables/products';
 import {observeSpecies} from '../database/tables/species';
+import {useRequiredContext} from '../helpers/useRequiredContext';
 import type {AccountContext} from './accountContext';
 import type {Session, SessionState} from './session';
 import {SessionContext} from './SessionProvider';
 import {useObservable, useSubjectValue} from './useObservable';
 
-export {useObservable};
-
 const JOURNAL_PAGE_SIZE = 40;
 
 export const useSession = (): {session: Session; state: SessionState} => {
-  const session = useContext(SessionContext);
-  if (!session) {
-    throw new Error('useSession must be called inside a SessionProvider');
-  }
+  const session = useRequiredContext(SessionContext, 'SessionProvider');
   return {session, state: useSubjectValue(session.state)};
 };
 

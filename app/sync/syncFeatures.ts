@@ -1,7 +1,6 @@
 import {accountsFeature} from './features/accounts';
 import {catchesFeature} from './features/catches';
 import {contestsFeature} from './features/contests';
-import {postsFeature} from './features/posts';
 import {productsFeature} from './features/products';
 import {scienceFeature} from './features/science';
 import {tripsFeature} from './features/trips';
@@ -15,5 +14,4 @@ export const syncFeatures: SyncFeature[] = [
   catchesFeature,
   tripsFeature,
   contestsFeature,
-  postsFeature,
 ];

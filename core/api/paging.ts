@@ -1,6 +1,6 @@
 import {type InferType, number, object, string} from 'yup';
 
-export const DEFAULT_PAGE_SIZE = 50;
+const DEFAULT_PAGE_SIZE = 50;
 export const MAX_PAGE_SIZE = 200;
 
 export interface Page<TItem> {

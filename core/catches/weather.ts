@@ -1,18 +1,15 @@
 const AUTOMATIC_LOOKUP_WINDOW_MS = 60 * 60 * 1000;
 
-export const WEATHER_DESCRIPTIONS = [
-  'clear',
-  'partly_cloudy',
-  'overcast',
-  'fog',
-  'drizzle',
-  'rain',
-  'showers',
-  'snow',
-  'thunderstorm',
-] as const;
-
-export type WeatherDescription = (typeof WEATHER_DESCRIPTIONS)[number];
+export type WeatherDescription =
+  | 'clear'
+  | 'partly_cloudy'
+  | 'overcast'
+  | 'fog'
+  | 'drizzle'
+  | 'rain'
+  | 'showers'
+  | 'snow'
+  | 'thunderstorm';
 
 export interface Weather {
   tempC: number;

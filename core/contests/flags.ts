@@ -1,6 +1,6 @@
-export const MAX_CLOCK_ERROR_MS = 5 * 60 * 1000;
+const MAX_CLOCK_ERROR_MS = 5 * 60 * 1000;
 
-export const ENTRY_FLAGS = [
+const ENTRY_FLAGS = [
   'species_not_suggested',
   'over_record',
   'look_alike',

@@ -1,7 +1,7 @@
-export const INVITE_CODE_LENGTH = 6;
+const INVITE_CODE_LENGTH = 6;
 
 /** Omits 0, O, 1, I and L, and the letters that resemble 8, 5, 2 and V. */
-export const INVITE_CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
+const INVITE_CODE_ALPHABET = '23456789ACDEFGHJKMNPQRTVWXY';
 
 export const INVITE_CODE_PATTERN = new RegExp(
   `^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`,

@@ -25,7 +25,7 @@ const projectSegment = (segment: TripPoint[]) =>
   });
 
 /** Keeps the ends of every segment, and as much shape as MAX_ROUTE_POINT_COUNT allows. */
-export const simplifyRoute = (points: TripPoint[]): TripPoint[] => {
+const simplifyRoute = (points: TripPoint[]): TripPoint[] => {
   let segments = splitSegments(points).map(projectSegment);
   let toleranceM = MIN_TOLERANCE_M;
   do {

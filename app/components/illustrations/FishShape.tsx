@@ -1,8 +1,5 @@
 import {Circle, G, Path} from 'react-native-svg';
 
-export const FISH_LENGTH = 200;
-export const FISH_HEIGHT = 90;
-
 /** The silhouette of a bass facing left, with its snout at (0, 46). */
 export const FISH_OUTLINE =
   'M0 46C10 34 32 22 60 19L66 6L73 10L79 3L85 9L92 5L97 12L103 10L108 21' +

@@ -1,5 +1,6 @@
 import {generateWithdrawalToken} from '@tailspan/core/science/withdrawalToken';
 import pLimit from 'p-limit';
+import {readSecretList, writeSecretList} from '../../device/secretList';
 import type {AccountResources} from '../../session/accountContext';
 
 type TokenOwner = Pick<AccountResources, 'accountId' | 'device'>;
@@ -10,16 +11,11 @@ const runWithKeychainLock = pLimit(1);
 const getKeychainKey = ({accountId}: TokenOwner): string =>
   `withdrawalTokens.${accountId}`;
 
-const readTokens = async (owner: TokenOwner): Promise<string[]> => {
-  const secret = await owner.device.keychain.getSecret(getKeychainKey(owner));
-  return secret === null ? [] : JSON.parse(secret);
-};
+const readTokens = (owner: TokenOwner): Promise<string[]> =>
+  readSecretList(owner.device.keychain, getKeychainKey(owner));
 
 const writeTokens = (owner: TokenOwner, tokens: string[]): Promise<void> =>
-  owner.device.keychain.setSecret(
-    getKeychainKey(owner),
-    JSON.stringify(tokens),
-  );
+  writeSecretList(owner.device.keychain, getKeychainKey(owner), tokens);
 
 /** The first is the active token, which new records use. Rejects if the keychain is unreadable. */
 export const listWithdrawalTokens = (owner: TokenOwner): Promise<string[]> =>

@@ -3,7 +3,7 @@ import type {Trip, TripPoint, TripPoints} from '@tailspan/core/trips/trip';
 import {fetchTripPoints} from '../../database/tables/trips';
 import type {AccountResources} from '../../session/accountContext';
 
-export class IncompleteTripError extends Error {
+class IncompleteTripError extends Error {
   readonly code = 'trip_incomplete';
 }
 

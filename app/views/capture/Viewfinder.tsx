@@ -1,5 +1,4 @@
-import {useIsFocused} from '@react-navigation/native';
-import {useEffect, useState, useSyncExternalStore} from 'react';
+import {useEffect, useState} from 'react';
 import {useIntl} from 'react-intl';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -9,6 +8,7 @@ import type {CameraMode} from '../../device/camera';
 import type {PermissionStatus} from '../../device/permissions';
 import {useDevice} from '../../device/useDevice';
 import {fixedColors, PAGE_MARGIN} from '../../helpers/theme';
+import {useIsScreenVisible} from '../../helpers/useIsScreenVisible';
 import {useAppNavigation} from '../../navigation/hooks';
 import {ActiveMarker} from './ActiveMarker';
 import {CaptureBar} from './CaptureBar';
@@ -54,17 +54,12 @@ export const Viewfinder = ({
   const intl = useIntl();
   const insets = useSafeAreaInsets();
   const navigation = useAppNavigation();
-  const {CameraView, appState, location} = useDevice();
+  const {CameraView, location} = useDevice();
   const product = useActiveProduct();
   const [mode, setMode] = useState<CameraMode>('photo');
   const [isCameraReady, setIsCameraReady] = useState(false);
 
-  const isFocused = useIsFocused();
-  const isForeground = useSyncExternalStore(
-    appState.subscribe,
-    appState.isForeground,
-  );
-  const isActive = isFocused && isForeground;
+  const isActive = useIsScreenVisible();
   const isLocationGranted = locationPermission === 'granted';
   const {cameraRef, phase, errorMessage, pressShutter} = useCapture({
     mode,

@@ -3,7 +3,8 @@ import {
   MAX_CONTEST_NAME_LENGTH,
 } from '@tailspan/core/contests/contest';
 import {contestSettingsSchema} from '@tailspan/core/contests/schemas';
-import {addWeeks, startOfHour} from 'date-fns';
+import {addWeeks} from 'date-fns/addWeeks';
+import {startOfHour} from 'date-fns/startOfHour';
 import {FormikProvider, useFormik} from 'formik';
 import {useState} from 'react';
 import {useIntl} from 'react-intl';

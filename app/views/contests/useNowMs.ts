@@ -1,5 +1,5 @@
 import {useEffect, useReducer} from 'react';
-import {useIsScreenVisible} from '../../helpers/useRefetchWhenVisible';
+import {useIsScreenVisible} from '../../helpers/useIsScreenVisible';
 
 const RENDER_INTERVAL_MS = 15_000;
 

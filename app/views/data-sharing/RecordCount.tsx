@@ -4,7 +4,8 @@ import {defer, EMPTY} from 'rxjs';
 import {Banner} from '../../components/Banner';
 import type {SharingState} from '../../database/tables/science';
 import {commonMessages} from '../../i18n/commonMessages';
-import {useAccountContext, useObservable} from '../../session/hooks';
+import {useAccountContext} from '../../session/hooks';
+import {useObservable} from '../../session/useObservable';
 import {refreshRecordTally} from '../../sync/science/recordTally';
 import {messages} from './messages';
 

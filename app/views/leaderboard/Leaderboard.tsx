@@ -9,10 +9,8 @@ import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
-import {
-  useIsScreenVisible,
-  useRefetchWhenVisible,
-} from '../../helpers/useRefetchWhenVisible';
+import {useIsScreenVisible} from '../../helpers/useIsScreenVisible';
+import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {useAppNavigation, useRouteParams} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
 import {useAccountContext} from '../../session/hooks';

@@ -1,7 +1,7 @@
 import type {Post} from '@tailspan/core/posts/post';
 import {type ReactElement, useCallback, useState} from 'react';
 import type {ViewToken} from 'react-native';
-import {useIsScreenVisible} from '../../helpers/useRefetchWhenVisible';
+import {useIsScreenVisible} from '../../helpers/useIsScreenVisible';
 import {PagedList} from '../contests/PagedList';
 import {RequestsRow} from '../follows/RequestsRow';
 import {PostItem} from './PostItem';

@@ -1,8 +1,9 @@
 import {useMemo} from 'react';
 import {combineLatest, map, NEVER, timer} from 'rxjs';
-import {useAccountContext, useObservable} from '../../session/hooks';
+import {useIsScreenVisible} from '../../helpers/useIsScreenVisible';
+import {useAccountContext} from '../../session/hooks';
+import {useObservable} from '../../session/useObservable';
 import {useTripTracker} from './TripProvider';
-import {useIsScreenVisible} from './useIsScreenVisible';
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -1,3 +1,0 @@
-import type {TableDefinition} from '../tableDefinition';
-
-export const postTables: TableDefinition[] = [];

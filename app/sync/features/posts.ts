@@ -1,3 +1,0 @@
-import type {SyncFeature} from '../syncFeature';
-
-export const postsFeature: SyncFeature = {};
