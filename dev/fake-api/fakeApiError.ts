@@ -12,6 +12,14 @@ export class FakeApiError<TCode extends string = string> extends Error {
   }
 }
 
+/** Returns a function that creates the error of a code in a feature's table. */
+export const createErrorFactory =
+  <TCode extends string>(
+    errors: Record<TCode, {statusCode: number; message: string}>,
+  ) =>
+  (code: TCode) =>
+    new FakeApiError(errors[code].statusCode, code, errors[code].message);
+
 const toErrorBody = (error: unknown): ApiErrorBody => {
   if (error instanceof FakeApiError) {
     const {statusCode, code, message} = error;

@@ -1,10 +1,4 @@
-import {
-  SIGN_IN_METHOD_ERRORS,
-  type SignInMethodErrorCode,
-} from '@tailspan/core/accounts/signInMethods';
-import {FakeApiError} from '../fakeApiError';
+import {SIGN_IN_METHOD_ERRORS} from '@tailspan/core/accounts/signInMethods';
+import {createErrorFactory} from '../fakeApiError';
 
-export const createMethodError = (code: SignInMethodErrorCode) => {
-  const {statusCode, message} = SIGN_IN_METHOD_ERRORS[code];
-  return new FakeApiError(statusCode, code, message);
-};
+export const createMethodError = createErrorFactory(SIGN_IN_METHOD_ERRORS);

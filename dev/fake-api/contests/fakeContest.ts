@@ -5,21 +5,13 @@ import type {
   ContestRole,
   ContestSettings,
 } from '@tailspan/core/contests/contest';
-import {
-  CONTEST_ERRORS,
-  type ContestErrorCode,
-} from '@tailspan/core/contests/errors';
+import {CONTEST_ERRORS} from '@tailspan/core/contests/errors';
 import {createInviteCode} from '@tailspan/core/contests/inviteCode';
-import {FakeApiError} from '../fakeApiError';
+import {createErrorFactory} from '../fakeApiError';
 import type {FakeStore} from '../fakeStore';
 import type {FakeEntry} from './fakeEntry';
 
-export const createContestError = (code: ContestErrorCode) =>
-  new FakeApiError(
-    CONTEST_ERRORS[code].statusCode,
-    code,
-    CONTEST_ERRORS[code].message,
-  );
+export const createContestError = createErrorFactory(CONTEST_ERRORS);
 
 /** One contest's state. Each method keeps the members' sync feeds current. */
 export class FakeContest {

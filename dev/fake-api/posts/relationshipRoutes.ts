@@ -6,7 +6,8 @@ import {
 } from '@tailspan/core/posts/relationship';
 import type {Router} from 'express';
 import type {FakeStore} from '../fakeStore';
-import {getProfile, sliceTimePage} from './fakeResponses';
+import {sliceTimePage} from '../sliceTimePage';
+import {getProfile} from './fakeResponses';
 import type {FollowGraph} from './followGraph';
 
 const CHANGE_ROUTES = [
@@ -30,7 +31,7 @@ export const registerRelationshipRoutes = (
       const edge = graph.findEdge(query.list, userId, id);
       return edge ? [{id, ...edge}] : [];
     });
-    const {items, nextCursor} = sliceTimePage(rows, query);
+    const {items, nextCursor} = sliceTimePage(rows, 'createdAt', query);
     response.json({
       items: items.map(({id, status}) => ({
         ...getProfile(store, id),

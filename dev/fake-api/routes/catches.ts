@@ -1,5 +1,5 @@
 import {idSchema} from '@tailspan/core/api/fields';
-import {type Page, pageQuerySchema} from '@tailspan/core/api/paging';
+import {pageQuerySchema} from '@tailspan/core/api/paging';
 import {parseInput} from '@tailspan/core/api/parseInput';
 import type {Catch, CatchErrorCode} from '@tailspan/core/catches/catch';
 import {getEditedFields} from '@tailspan/core/catches/catchRules';
@@ -8,22 +8,14 @@ import {CANNED_WEATHER, getAutomaticWeather} from '../cannedResults';
 import {getOwnCatch, putCatch} from '../catchRecords';
 import {FakeApiError} from '../fakeApiError';
 import type {RegisterRoutes} from '../fakeStore';
-
-const getSortKey = ({capturedAt, id}: Catch): string => `${capturedAt}_${id}`;
+import {sliceTimePage} from '../sliceTimePage';
 
 export const registerCatchRoutes: RegisterRoutes = (router, store) => {
   router.get('/catches', (request, response) => {
     const account = store.authenticate(request);
-    const {cursor, limit} = parseInput(pageQuerySchema, {...request.query});
-    const catches = store
-      .listRecords<Catch>(account.id, 'catch')
-      .filter(record => !cursor || getSortKey(record) < cursor)
-      .sort((left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1));
-    response.json({
-      items: catches.slice(0, limit),
-      nextCursor:
-        catches.length > limit ? getSortKey(catches[limit - 1]) : null,
-    } satisfies Page<Catch>);
+    const query = parseInput(pageQuerySchema, {...request.query});
+    const catches = store.listRecords<Catch>(account.id, 'catch');
+    response.json(sliceTimePage(catches, 'capturedAt', query));
   });
 
   router.get('/catches/:id', (request, response) => {

@@ -5,7 +5,7 @@ import {newPostSchema} from '@tailspan/core/posts/post';
 import {newReportSchema} from '@tailspan/core/posts/report';
 import {FakeApiError} from '../fakeApiError';
 import type {RegisterRoutes} from '../fakeStore';
-import {sliceTimePage} from '../posts/fakeResponses';
+import {sliceTimePage} from '../sliceTimePage';
 import {FollowGraph} from '../posts/followGraph';
 import {PostRegistry} from '../posts/postRegistry';
 import {registerRelationshipRoutes} from '../posts/relationshipRoutes';
@@ -18,7 +18,9 @@ export const registerPostRoutes: RegisterRoutes = (router, store) => {
   router.get('/posts', (request, response) => {
     const viewerId = store.authenticate(request).id;
     const query = parseInput(pageQuerySchema, {...request.query});
-    response.json(sliceTimePage(registry.listVisiblePosts(viewerId), query));
+    response.json(
+      sliceTimePage(registry.listVisiblePosts(viewerId), 'createdAt', query),
+    );
   });
 
   router.post('/posts', (request, response) => {

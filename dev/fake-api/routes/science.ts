@@ -6,10 +6,7 @@ import {
   isGrantedSince,
   type ScienceConsent,
 } from '@tailspan/core/science/consent';
-import {
-  SCIENCE_ERRORS,
-  type ScienceErrorCode,
-} from '@tailspan/core/science/errors';
+import {SCIENCE_ERRORS} from '@tailspan/core/science/errors';
 import {
   deletionRequestSchema,
   lookupRequestSchema,
@@ -23,7 +20,7 @@ import {
 } from '@tailspan/core/science/scienceRecord';
 import {hashSecret} from '@tailspan/core/science/withdrawalToken';
 import {getOwnCatch} from '../catchRecords';
-import {FakeApiError} from '../fakeApiError';
+import {createErrorFactory} from '../fakeApiError';
 import type {FakeStore, RegisterRoutes} from '../fakeStore';
 
 const recordsByStore = new WeakMap<FakeStore, Map<string, RecordValues>>();
@@ -37,12 +34,7 @@ export const getFakeScienceRecords = (
   return records;
 };
 
-const createError = (code: ScienceErrorCode): FakeApiError =>
-  new FakeApiError(
-    SCIENCE_ERRORS[code].statusCode,
-    code,
-    SCIENCE_ERRORS[code].message,
-  );
+const createError = createErrorFactory(SCIENCE_ERRORS);
 
 /** Serves the routes that the app calls, which leaves out the organizations' export. */
 export const registerScienceRoutes: RegisterRoutes = (router, store) => {

@@ -1,5 +1,5 @@
 import {idSchema} from '@tailspan/core/api/fields';
-import {type Page, pageQuerySchema} from '@tailspan/core/api/paging';
+import {pageQuerySchema} from '@tailspan/core/api/paging';
 import {parseInput} from '@tailspan/core/api/parseInput';
 import type {Catch} from '@tailspan/core/catches/catch';
 import type {Trip, TripPoint} from '@tailspan/core/trips/trip';
@@ -12,8 +12,7 @@ import type {Request} from 'express';
 import {putCatch} from '../catchRecords';
 import {FakeApiError} from '../fakeApiError';
 import type {RegisterRoutes} from '../fakeStore';
-
-const getSortKey = ({startedAt, id}: Trip) => `${startedAt}_${id}`;
+import {sliceTimePage} from '../sliceTimePage';
 
 export const registerTripRoutes: RegisterRoutes = (router, store) => {
   const pointBatches = new WeakMap<Trip, TripPoint[][]>();
@@ -34,15 +33,9 @@ export const registerTripRoutes: RegisterRoutes = (router, store) => {
 
   router.get('/trips', (request, response) => {
     const account = store.authenticate(request);
-    const {cursor, limit} = parseInput(pageQuerySchema, {...request.query});
-    const trips = store
-      .listRecords<Trip>(account.id, 'trip')
-      .filter(trip => !cursor || getSortKey(trip) < cursor)
-      .sort((left, right) => (getSortKey(left) < getSortKey(right) ? 1 : -1));
-    response.json({
-      items: trips.slice(0, limit),
-      nextCursor: trips.length > limit ? getSortKey(trips[limit - 1]) : null,
-    } satisfies Page<Trip>);
+    const query = parseInput(pageQuerySchema, {...request.query});
+    const trips = store.listRecords<Trip>(account.id, 'trip');
+    response.json(sliceTimePage(trips, 'startedAt', query));
   });
 
   router.get('/trips/:id', (request, response) => {
