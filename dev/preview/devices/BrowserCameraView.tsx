@@ -1,6 +1,13 @@
-import {useEffect, useEffectEvent, useImperativeHandle, useRef} from 'react';
+import {
+  useEffect,
+  useEffectEvent,
+  useImperativeHandle,
+  useRef,
+  useState,
+} from 'react';
 import {createPortal} from 'react-dom';
 import {View} from 'react-native';
+import {BehaviorSubject, filter, firstValueFrom} from 'rxjs';
 import {MAX_VIDEO_DURATION_MS} from '@tailspan/core/measuring/limits';
 import type {CameraViewProps} from '../../../app/device/camera';
 import {CameraSourcePicker} from '../CameraSourcePicker';
@@ -31,17 +38,16 @@ export const BrowserCameraView = ({
     };
   }, [feed]);
 
-  const requireFeed = () => {
-    if (!feed) {
-      throw new Error('The camera was used before onReady');
-    }
-    return feed;
-  };
+  // A change of source reloads the feed while the shutter stays enabled.
+  const [feeds] = useState(() => new BehaviorSubject(feed));
+  useEffect(() => feeds.next(feed), [feeds, feed]);
+  const waitForFeed = () => firstValueFrom(feeds.pipe(filter(Boolean)));
 
   useImperativeHandle(ref, () => ({
-    takePhoto: async () => createTemporaryFile(await requireFeed().takePhoto()),
+    takePhoto: async () =>
+      createTemporaryFile(await (await waitForFeed()).takePhoto()),
     recordVideo: async () => {
-      const recording = requireFeed().startRecording();
+      const recording = (await waitForFeed()).startRecording();
       await new Promise<void>(resolve => {
         endRecording.current = resolve;
         setTimeout(resolve, MAX_VIDEO_DURATION_MS);
