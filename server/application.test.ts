@@ -20,3 +20,27 @@ test('a server that has lost its media store is live but not ready', async () =>
   ).finally(server.stop);
   expect(responses.map(({status}) => status)).toEqual([200, 503]);
 });
+
+test('shutdown records the jobs that it lets finish', async () => {
+  const api = await startDevServer({
+    environment: {ROLE: 'api', MEASUREMENT_WAIT_MS: '0'},
+  });
+  const listRunningJobs = () =>
+    api.dataSource.query(
+      'SELECT id FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+    );
+  const angler = await signInAngler(api);
+  await angler.uploadCatch({result: {delayMs: 2000}});
+  const worker = await startDevServer({
+    environment: {
+      ROLE: 'worker',
+      DATABASE_URL: api.databaseUrl,
+      MEDIA_DIRECTORY: api.mediaDirectory,
+    },
+  });
+  await waitUntil(async () => (await listRunningJobs()).length);
+
+  await worker.stop();
+
+  expect(await listRunningJobs().finally(api.stop)).toEqual([]);
+});

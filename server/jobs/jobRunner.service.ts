@@ -6,17 +6,18 @@ import {
   type OnApplicationBootstrap,
 } from '@nestjs/common';
 import type {Runner, Task, TaskList} from 'graphile-worker';
-import {Pool} from 'pg';
-import {CONNECT_TIMEOUT_MS} from '../database/dataSource';
+import type {Pool} from 'pg';
 import {ApiException} from '../http/api.exception';
 import {describeError} from '../logging/describeError';
 import {SETTINGS, type Settings} from '../settings/settings';
+import {
+  closeJobConnectionPool,
+  createJobConnectionPool,
+} from './jobConnectionPool';
 import {JobLeasesService} from './jobLeases.service';
 import {startQueueRunner} from './startQueueRunner';
 
 const BACKGROUND_CONCURRENCY = 4;
-// One connection listens for each worker pool, and two fetch and complete jobs.
-const CONNECTION_COUNT = 4;
 
 /** Measuring has its own workers, so that no other job can delay it. */
 export type WorkerPoolName = 'measuring' | 'background';
@@ -62,7 +63,7 @@ export class JobRunnerService
     if (this.settings.ROLE === 'api') {
       return;
     }
-    this.connectionPool = this.createConnectionPool();
+    this.connectionPool = createJobConnectionPool(this.settings.DATABASE_URL);
     await this.startRunner('measuring', this.settings.MEASURING_WORKER_COUNT);
     await this.startRunner('background', BACKGROUND_CONCURRENCY);
     this.leases.start();
@@ -71,7 +72,9 @@ export class JobRunnerService
   async beforeApplicationShutdown(): Promise<void> {
     await Promise.allSettled(this.runners.map(runner => runner.stop()));
     await this.leases.stop();
-    await this.connectionPool?.end();
+    if (this.connectionPool) {
+      await closeJobConnectionPool(this.connectionPool);
+    }
   }
 
   private createTask<TPayload>(handleJob: JobHandler<TPayload>): Task {
@@ -92,20 +95,6 @@ export class JobRunnerService
         throw new Error(description.code ?? description.type);
       }
     };
-  }
-
-  private createConnectionPool(): Pool {
-    const logError = (error: Error) =>
-      this.logger.warn({msg: 'Connection lost', error: describeError(error)});
-    return new Pool({
-      connectionString: this.settings.DATABASE_URL,
-      max: CONNECTION_COUNT,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      keepAlive: true,
-      application_name: 'tailspan-jobs',
-    })
-      .on('error', logError)
-      .on('connect', client => client.on('error', logError));
   }
 
   private async startRunner(
