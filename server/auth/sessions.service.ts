@@ -1,5 +1,9 @@
 import {Injectable, type OnModuleInit} from '@nestjs/common';
 import {DataSource, type EntityManager} from 'typeorm';
+import {
+  type PreparedStatement,
+  queryPrepared,
+} from '../database/preparedStatement';
 import {ExpiredRowsService} from '../jobs/expiredRows.service';
 import type {Session} from './auth.decorators';
 import {SessionEntity} from './session.entity';
@@ -8,6 +12,12 @@ import {generateToken, hashToken} from './tokens';
 const DAY_MS = 24 * 60 * 60 * 1000;
 // Longer than a year, so that an angler who fishes one trip a season stays signed in.
 const IDLE_LIFETIME_MS = 400 * DAY_MS;
+
+const SELECT_SESSION: PreparedStatement = {
+  name: 'select_session',
+  text: `SELECT user_id AS "userId", expires_at AS "expiresAt" FROM sessions
+       WHERE token_hash = $1 AND expires_at > now()`,
+};
 
 const getNewExpiry = (): Date => new Date(Date.now() + IDLE_LIFETIME_MS);
 
@@ -36,13 +46,9 @@ export class SessionsService implements OnModuleInit {
   /** Costs one indexed read, plus one write a day to extend the session. */
   async findSession(token: string): Promise<Session | null> {
     const tokenHash = hashToken(token);
-    const [row] = await this.dataSource.query<
-      Array<Pick<SessionEntity, 'userId' | 'expiresAt'>>
-    >(
-      `SELECT user_id AS "userId", expires_at AS "expiresAt" FROM sessions
-       WHERE token_hash = $1 AND expires_at > now()`,
-      [tokenHash],
-    );
+    const [row] = await queryPrepared<
+      Pick<SessionEntity, 'userId' | 'expiresAt'>
+    >(this.dataSource.manager, SELECT_SESSION, [tokenHash]);
     if (!row) {
       return null;
     }

@@ -4,6 +4,10 @@ import {
 } from '@tailspan/core/contests/access';
 import type {ContestRole} from '@tailspan/core/contests/contest';
 import {type EntityManager, In} from 'typeorm';
+import {
+  type PreparedStatement,
+  queryPrepared,
+} from '../database/preparedStatement';
 import {lockUser} from '../sync/changeLog';
 import {ContestException} from './contest.exception';
 import {ContestEntity} from './entities/contest.entity';
@@ -21,6 +25,16 @@ export interface ContestAccess extends Pick<
   role: ContestRole | null;
 }
 
+const SELECT_CONTEST_ACCESS: PreparedStatement = {
+  name: 'select_contest_access',
+  text: `SELECT id, visibility, scoring, max_counted AS "maxCounted",
+       standings_version AS "standingsVersion", standings_epoch AS "standingsEpoch",
+       CASE WHEN owner_id = $2 THEN 'organizer' ELSE (
+         SELECT 'member' FROM contest_members WHERE contest_id = $1 AND user_id = $2
+       ) END AS role
+     FROM contests WHERE id = $1`,
+};
+
 /** Every leaderboard poll calls this, so it is a single query. */
 export const authorizeContest = async (
   manager: EntityManager,
@@ -28,13 +42,9 @@ export const authorizeContest = async (
   contestId: string,
   requiredLevel: AccessLevel,
 ): Promise<ContestAccess> => {
-  const [access] = await manager.query<ContestAccess[]>(
-    `SELECT id, visibility, scoring, max_counted AS "maxCounted",
-       standings_version AS "standingsVersion", standings_epoch AS "standingsEpoch",
-       CASE WHEN owner_id = $2 THEN 'organizer' ELSE (
-         SELECT 'member' FROM contest_members WHERE contest_id = $1 AND user_id = $2
-       ) END AS role
-     FROM contests WHERE id = $1`,
+  const [access] = await queryPrepared<ContestAccess>(
+    manager,
+    SELECT_CONTEST_ACCESS,
     [contestId, userId],
   );
   const refusal = access

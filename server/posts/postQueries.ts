@@ -42,6 +42,12 @@ const SELECT_VISIBLE_AUTHORS = `
   SELECT followee_id FROM follows WHERE follower_id = $1 AND status = 'accepted'`;
 const IS_NOT_HIDDEN = '(takedown_reason IS NULL OR posts.user_id = $1)';
 
+// The posts of author_id that come after the cursor, ($2, $3).
+const SELECT_AUTHOR_POSTS = `
+  SELECT id, created_at FROM posts
+  WHERE user_id = author_id AND ${IS_NOT_HIDDEN} AND (created_at, id) < ($2, $3)`;
+const NEWEST_FIRST = 'ORDER BY created_at DESC, id DESC';
+
 /** Does not authorize: for the post's author and the operator. */
 export const findPostRow = async (
   manager: EntityManager,
@@ -54,21 +60,26 @@ export const findPostRow = async (
   return row;
 };
 
-/** Reads at most a page of index entries for each author, however many posts exist. */
+/**
+ * A page of N posts can come only from the N authors with the newest next post.
+ * Every other author therefore costs one index entry, however many posts exist.
+ */
 export const listFeedRows = (
   manager: EntityManager,
   viewerId: string,
   query: PageQuery,
 ): Promise<PostRow[]> =>
   manager.query(
-    `${SELECT_POSTS}
+    `WITH page_authors AS (
+       SELECT author_id FROM (${SELECT_VISIBLE_AUTHORS}) authors,
+         LATERAL (${SELECT_AUTHOR_POSTS} ${NEWEST_FIRST} LIMIT 1) next_post
+       ${NEWEST_FIRST} LIMIT $4
+     )
+     ${SELECT_POSTS}
      WHERE posts.id IN (
-       SELECT newest.id FROM (${SELECT_VISIBLE_AUTHORS}) authors, LATERAL (
-         SELECT id, created_at FROM posts
-         WHERE user_id = author_id AND ${IS_NOT_HIDDEN} AND (created_at, id) < ($2, $3)
-         ORDER BY created_at DESC, id DESC LIMIT $4
-       ) newest
-       ORDER BY newest.created_at DESC, newest.id DESC LIMIT $4
+       SELECT id FROM page_authors,
+         LATERAL (${SELECT_AUTHOR_POSTS} ${NEWEST_FIRST} LIMIT $4) next_posts
+       ${NEWEST_FIRST} LIMIT $4
      )
      ORDER BY posts.created_at DESC, posts.id DESC`,
     [viewerId, ...getPageParameters(query)],

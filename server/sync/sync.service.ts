@@ -5,6 +5,10 @@ import {
   type SyncPage,
 } from '@tailspan/core/sync/sync';
 import {DataSource} from 'typeorm';
+import {
+  type PreparedStatement,
+  queryPrepared,
+} from '../database/preparedStatement';
 import {getSpeciesVersion} from '../species/speciesQueries';
 
 /** Returns the user's records by id. An id that it leaves out is reported as deleted. */
@@ -19,6 +23,12 @@ interface ChangeRow {
   version: string;
 }
 
+const SELECT_CHANGES: PreparedStatement = {
+  name: 'select_changes',
+  text: `SELECT kind, record_id AS id, version FROM sync_changes
+       WHERE user_id = $1 AND version > $2 ORDER BY version LIMIT ${SYNC_PAGE_SIZE + 1}`,
+};
+
 @Injectable()
 export class SyncService {
   private readonly loaders = new Map<string, SyncLoader>();
@@ -31,10 +41,10 @@ export class SyncService {
   }
 
   async getPage(userId: string, cursor: string): Promise<SyncPage> {
-    const rows = await this.dataSource.query<ChangeRow[]>(
-      `SELECT kind, record_id AS id, version FROM sync_changes
-       WHERE user_id = $1 AND version > $2 ORDER BY version LIMIT $3`,
-      [userId, cursor, SYNC_PAGE_SIZE + 1],
+    const rows = await queryPrepared<ChangeRow>(
+      this.dataSource.manager,
+      SELECT_CHANGES,
+      [userId, cursor],
     );
     const pageRows = rows.slice(0, SYNC_PAGE_SIZE);
     return {
