@@ -90,15 +90,13 @@ describe('sign-in links', () => {
   test('a link for adding an email cannot sign in', async () => {
     const {id: userId} = await signInAngler(server);
     const email = createEmail();
-    await server.app
-      .get(EmailLinksService)
-      .sendLink({
-        email,
-        userId,
-        purpose: 'link-email',
-        language: 'en',
-        clientAddress: 'test',
-      });
+    await server.app.get(EmailLinksService).sendLink({
+      email,
+      userId,
+      purpose: 'link-email',
+      language: 'en',
+      clientAddress: 'test',
+    });
     expect((await verifyToken(server.inbox.getLatestToken(email))).status).toBe(
       400,
     );
