@@ -48,7 +48,8 @@ def draw_skin(rng, half_depth):
     for position in np.linspace(0.3, 0.75, rng.choice([0, 5, 7])):
         center = to_canvas_points((position, -0.04)).tolist()
         cv2.ellipse(markings, center, (11, 55), 0, 0, 360, dark_color, -1, cv2.LINE_AA)
-    for center in to_canvas_points(rng.uniform((0.2, -0.15), (0.8, 0.04), (rng.choice([0, 70]), 2))):
+    spot_centers = rng.uniform((0.2, -0.15), (0.8, 0.04), (rng.choice([0, 70]), 2))
+    for center in to_canvas_points(spot_centers):
         cv2.circle(markings, center.tolist(), int(rng.integers(2, 7)), dark_color, -1, cv2.LINE_AA)
     if rng.random() < 0.6:
         for x in range(200, 580, 12):
@@ -57,7 +58,8 @@ def draw_skin(rng, half_depth):
     opacity = rng.uniform(0.2, 0.8)
     skin = cv2.addWeighted(markings, opacity, skin, 1 - opacity, 0)
 
-    gill, eye, lip, jaw = to_canvas_points([(0.15, 0), (0.08, -0.02), (0, 0), (0.08, 0.02)]).tolist()
+    head_landmarks = [(0.15, 0), (0.08, -0.02), (0, 0), (0.08, 0.02)]
+    gill, eye, lip, jaw = to_canvas_points(head_landmarks).tolist()
     cv2.ellipse(skin, gill, (55, 65), 0, -65, 70, dark_color, 2, cv2.LINE_AA)
     cv2.line(skin, lip, jaw, dark_color, 2, cv2.LINE_AA)
     cv2.circle(skin, eye, 11, sample_color(rng, 150, 240).tolist(), -1, cv2.LINE_AA)

@@ -9,13 +9,13 @@ import {toImagePoint} from './view';
 const VIEW_SIZE = {width: 161, height: 225};
 const VIEW_FISH_LENGTH_PX = 500;
 /** Lower than elsewhere, because the mask fades where a tip is thinner than its pixels. */
-const TIP_THRESHOLD = 0.4;
+const TIP_THRESHOLD = 0.35;
 
 // These are in fish lengths.
 const VIEW_INSET = 0.07;
-const PRIOR_DEVIATION = 0.06;
+const PRIOR_DEVIATION = 0.14;
 /** A tip further from the heatmaps' peak belongs to a drooping fin, or not to the fish. */
-const MAX_TIP_CORRECTION = 0.01;
+const MAX_TIP_CORRECTION = 0.008;
 
 /** In image pixels. */
 interface EndpointEstimate {

@@ -8,10 +8,10 @@ const MIN_REGION_PIXEL_COUNT = 20;
 const MIN_LENGTH_PX = 6;
 /** The standard deviation of an endpoint about its estimate from the position map, in fish lengths. */
 const ENDPOINT_PRIOR_DEVIATION = 0.15;
-/** A peak's centroid is taken over the pixels above this fraction of its height. */
-const PEAK_LEVEL = 0.6;
+/** A peak's centroid covers the pixels above this fraction of its height: low enough to span both open jaws. */
+const PEAK_LEVEL = 0.3;
 const NOISE_SCORE = 0.1;
-const MIN_VISIBLE_PEAK_SCORE = 0.3;
+const MIN_VISIBLE_PEAK_SCORE = 0.35;
 
 export interface Peak {
   point: Point;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import {getDistance, getPolylineLength} from '../geometry';
 import type {Point} from '../types';
-import {fitMidline} from './midline';
+import {fitMidline, getEndDirection} from './midline';
 
 const LENGTH = 200;
 const DEPTH = 50;
@@ -79,5 +79,21 @@ describe('fitMidline', () => {
     const region = fish.region.filter(({x}) => x < 60);
 
     expect(measureMidline({...fish, region})).toBeCloseTo(LENGTH);
+  });
+});
+
+describe('getEndDirection', () => {
+  it('points out of a straight fish along its axis', () => {
+    const {region, ...endpoints} = createFish({});
+
+    expect(getEndDirection(region, endpoints, 'snout').x).toBeCloseTo(-1);
+  });
+
+  it('follows the tangent of a bent fish', () => {
+    const {region, ...endpoints} = createFish({bendAngle: 1});
+
+    const {x, y} = getEndDirection(region, endpoints, 'tail');
+
+    expect(Math.atan2(y, x)).toBeCloseTo(0.5, 1);
   });
 });

@@ -17,9 +17,9 @@ const BODY_SECTION_COUNT = 20;
  * Back and belly differ, the more so in a deep fish, so the middle of a straight fish's outline
  * arches by up to this times depth² / length. Counting that as a bend would lengthen the fish.
  */
-const NATURAL_ARCH_FACTOR = 0.65;
+const NATURAL_ARCH_FACTOR = 0.8;
 /** In radians. The head and the caudal fin of a straight fish point this far off its axis. */
-const NATURAL_END_ANGLES = {snout: 0.25, tail: 0.12};
+const NATURAL_END_ANGLES = {snout: 0.25, tail: 0.15};
 /** In fish lengths from an endpoint: the back of the head, and the base of the caudal fin. */
 const END_BASE_RANGE = {min: 0.16, max: 0.28};
 
@@ -127,8 +127,10 @@ export const getEndDirection = (
     axis.x * y - axis.y * x,
     axis.x * x + axis.y * y,
   );
+  // On a circular arc, the tangent at the end turns further than the line from the base does.
+  const tangentGain = 1 / (1 - (END_BASE_RANGE.min + END_BASE_RANGE.max) / 2);
   const angle =
     Math.atan2(axis.y, axis.x) +
-    shrinkAmplitude(deflection, NATURAL_END_ANGLES[end]);
+    tangentGain * shrinkAmplitude(deflection, NATURAL_END_ANGLES[end]);
   return {x: Math.cos(angle), y: Math.sin(angle)};
 };

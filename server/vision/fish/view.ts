@@ -59,16 +59,22 @@ export const renderView = (image: RgbImage, view: View): Float32Array => {
   const {direction, scale, width, height} = view;
   const samplesPerSide = Math.ceil(scale / 2);
   const sampleCount = samplesPerSide ** 2;
+  const sampleOrigins = Array.from({length: sampleCount}, (_, index) =>
+    toImagePoint(view, {
+      x: ((index % samplesPerSide) + 0.5) / samplesPerSide - 0.5,
+      y: (floor(index / samplesPerSide) + 0.5) / samplesPerSide - 0.5,
+    }),
+  );
+  const stepX = direction.x * scale;
+  const stepY = direction.y * scale;
   const sums = new Float32Array(width * height * 3);
-  for (let sampleIndex = 0; sampleIndex < sampleCount; sampleIndex++) {
-    const origin = toImagePoint(view, {
-      x: ((sampleIndex % samplesPerSide) + 0.5) / samplesPerSide - 0.5,
-      y: (floor(sampleIndex / samplesPerSide) + 0.5) / samplesPerSide - 0.5,
-    });
-    for (let row = 0; row < height; row++) {
+  for (let row = 0; row < height; row++) {
+    for (const origin of sampleOrigins) {
+      const startX = origin.x - row * stepY;
+      const startY = origin.y + row * stepX;
       for (let column = 0; column < width; column++) {
-        const x = origin.x + (column * direction.x - row * direction.y) * scale;
-        const y = origin.y + (column * direction.y + row * direction.x) * scale;
+        const x = startX + column * stepX;
+        const y = startY + column * stepY;
         accumulateColor(image, x, y, sums, (row * width + column) * 3);
       }
     }
