@@ -4,8 +4,8 @@ import {getDirection, getDistance, interpolatePoint} from '../geometry';
 import type {FishDetection, RgbImage} from '../types';
 
 // These match the training crops in training/species/crops.py.
-const INPUT_SIZE = {width: 289, height: 129};
-const INPUT_FISH_LENGTH_PX = 272;
+const INPUT_SIZE = {width: 353, height: 161};
+const INPUT_FISH_LENGTH_PX = 340;
 
 /** Returns the unit-length embedding of a level crop of the fish. */
 export const computeEmbedding = async (
