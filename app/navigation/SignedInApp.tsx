@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {useIntl} from 'react-intl';
 import {useToast} from '../components/dialogs/ToastProvider';
 import {SpeciesProvider} from '../components/species/SpeciesProvider';
-import {useAccount} from '../session/hooks';
+import {useAccount} from '../session/queryHooks';
 import {selectHasFinishedOnboarding} from '../store/account';
 import {useAppDispatch, useAppSelector} from '../store/hooks';
 import {setUnitSystem} from '../store/preferences';

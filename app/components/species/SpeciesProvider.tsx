@@ -3,7 +3,7 @@ import {createContext, useMemo, type PropsWithChildren} from 'react';
 import {useRequiredContext} from '../../helpers/useRequiredContext';
 import {SPECIES_NAMES} from '../../i18n/catalogues';
 import {useLocale} from '../../i18n/useLocale';
-import {useSpecies} from '../../session/hooks';
+import {useSpecies} from '../../session/queryHooks';
 
 export interface LocalizedSpecies extends Species {
   localizedName: string;

@@ -11,7 +11,7 @@ import {Text} from '../../components/Text';
 import {Touchable} from '../../components/Touchable';
 import {MIN_TARGET_SIZE} from '../../helpers/theme';
 import {useAppNavigation} from '../../navigation/hooks';
-import {useProducts} from '../../session/hooks';
+import {useProducts} from '../../session/queryHooks';
 import {setActiveSerial} from '../../store/account';
 import {useAppDispatch} from '../../store/hooks';
 import {markerMessages} from '../product-registration/markerMessages';

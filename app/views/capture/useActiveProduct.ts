@@ -1,5 +1,5 @@
 import type {Product} from '@tailspan/core/products/product';
-import {useProducts} from '../../session/hooks';
+import {useProducts} from '../../session/queryHooks';
 import {selectActiveSerial} from '../../store/account';
 import {useAppSelector} from '../../store/hooks';
 

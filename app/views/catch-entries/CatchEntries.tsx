@@ -11,7 +11,7 @@ import {
   observeContests,
 } from '../../database/tables/contests';
 import {useAppNavigation} from '../../navigation/hooks';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import {useNowMs} from '../contests/useNowMs';
 import {useSyncWhenVisible} from '../contests/useSyncWhenVisible';
 import {EntryRow} from './EntryRow';

@@ -8,7 +8,7 @@ import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {commonMessages} from '../../i18n/commonMessages';
 import {errorMessages} from '../../i18n/errorMessages';
 import {useAppNavigation, useRouteParams} from '../../navigation/hooks';
-import {useCatch} from '../../session/hooks';
+import {useCatch} from '../../session/queryHooks';
 
 export interface CatchProps {
   fish: LocalCatch;

@@ -7,7 +7,7 @@ import {Screen} from '../../components/Screen';
 import {TopTabs} from '../../components/TopTabs';
 import {observeContests} from '../../database/tables/contests';
 import {useAppNavigation} from '../../navigation/hooks';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import {messages} from './messages';
 import {OwnContests} from './OwnContests';
 import {PublicContests} from './PublicContests';

@@ -4,7 +4,7 @@ import {useCallback} from 'react';
 import {contestsApi} from '../../api/contestsApi';
 import {contestTable} from '../../database/tables/contests';
 import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 
 /** Reads a contest from the server. Until that answers, `contest` is this phone's copy, if any. */
 export const useContest = (contestId: string) => {

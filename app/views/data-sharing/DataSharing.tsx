@@ -5,7 +5,7 @@ import {ErrorState} from '../../components/states/ErrorState';
 import {LoadingState} from '../../components/states/LoadingState';
 import {observeSharingState} from '../../database/tables/science';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import {useSyncWhenVisible} from '../contests/useSyncWhenVisible';
 import {ConsentSwitch} from './ConsentSwitch';
 import {ExampleRecord} from './ExampleRecord';

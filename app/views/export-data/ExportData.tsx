@@ -3,7 +3,7 @@ import {Banner} from '../../components/Banner';
 import {Section} from '../../components/forms/Section';
 import {RowGroup} from '../../components/rows/RowGroup';
 import {Screen} from '../../components/Screen';
-import {useUnsentCatchCount} from '../../session/hooks';
+import {useUnsentCatchCount} from '../../session/queryHooks';
 import {InfoRow} from '../settings/InfoRow';
 import {ExportActions} from './ExportActions';
 import {messages} from './messages';

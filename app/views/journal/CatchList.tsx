@@ -13,7 +13,7 @@ import type {CatchFilter} from '../../database/catches/catchFilter';
 import type {CatchSummary} from '../../database/catches/localCatch';
 import {useBottomPadding} from '../../helpers/useBottomPadding';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
-import {useJournal} from '../../session/hooks';
+import {useJournal} from '../../session/queryHooks';
 import {SwipeableCatchTile} from './SwipeableCatchTile';
 
 const styles = StyleSheet.create({

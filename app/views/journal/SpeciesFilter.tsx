@@ -3,7 +3,7 @@ import {Section} from '../../components/forms/Section';
 import {CheckRow} from '../../components/rows/CheckRow';
 import {RowGroup} from '../../components/rows/RowGroup';
 import {useSpeciesName} from '../../helpers/useSpeciesName';
-import {useStatistics} from '../../session/hooks';
+import {useStatistics} from '../../session/queryHooks';
 import {useAppDispatch, useAppSelector} from '../../store/hooks';
 import {
   selectJournalFilter,

@@ -1,7 +1,7 @@
 import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {useSyncNow} from '../../helpers/useSyncNow';
-import {useUnsentCatchCount} from '../../session/hooks';
+import {useUnsentCatchCount} from '../../session/queryHooks';
 import {useIsUploadDelayed} from '../catch-review/useIsUploadDelayed';
 import {messages} from './messages';
 

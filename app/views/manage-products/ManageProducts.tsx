@@ -5,7 +5,7 @@ import {Section} from '../../components/forms/Section';
 import {Screen} from '../../components/Screen';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {useAppNavigation} from '../../navigation/hooks';
-import {useProducts} from '../../session/hooks';
+import {useProducts} from '../../session/queryHooks';
 import {useActiveProduct} from '../capture/useActiveProduct';
 import {HowToGuide} from '../product-registration/HowToGuide';
 import {MarkerGuide} from './MarkerGuide';

@@ -6,7 +6,7 @@ import {ErrorState} from '../../components/states/ErrorState';
 import {LoadingState} from '../../components/states/LoadingState';
 import {observeTrips} from '../../database/tables/trips';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import type {JournalFilter} from '../../store/journalFilter';
 import {hasLocation} from './catchClusters';
 import {JournalMap} from './JournalMap';

@@ -3,7 +3,7 @@ import {useIsFocused} from '@react-navigation/native';
 import {useCallback} from 'react';
 import {NEVER} from 'rxjs';
 import {observeCatchSummaries} from '../../database/catches/catchQueries';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import type {JournalFilter} from '../../store/journalFilter';
 
 /** Reads only while the Map is on screen, so that a capture never waits for reclustering. */

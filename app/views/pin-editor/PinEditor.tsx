@@ -4,7 +4,7 @@ import {LoadingState} from '../../components/states/LoadingState';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {errorMessages} from '../../i18n/errorMessages';
 import {useRouteParams} from '../../navigation/hooks';
-import {useCatch, useJournal} from '../../session/hooks';
+import {useCatch, useJournal} from '../../session/queryHooks';
 import {hasLocation} from '../map/catchClusters';
 import {PinForm} from './PinForm';
 

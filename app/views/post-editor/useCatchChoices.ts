@@ -1,5 +1,5 @@
 import {useMemo, useState} from 'react';
-import {useJournal} from '../../session/hooks';
+import {useJournal} from '../../session/queryHooks';
 
 /** Pages the measured catches. Those chosen before the filter was set come first, so that none is published unseen. */
 export const useCatchChoices = (chosenIds: string[]) => {

@@ -2,7 +2,7 @@ import type {Database} from '@nozbe/watermelondb';
 import {distinctUntilKeyChanged, type Observable, scan} from 'rxjs';
 import {observeTables} from '../../database/observeTables';
 import {outboxTable} from '../../database/tables/outbox';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import {deleteCatchOperation} from '../../sync/catches/deleteCatch';
 import {fetchQueuedSubjectIds} from '../../sync/outbox';
 

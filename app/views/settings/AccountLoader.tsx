@@ -5,7 +5,8 @@ import {LoadingState} from '../../components/states/LoadingState';
 import type {LocalAccount} from '../../database/tables/ownAccount';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {useSyncNow} from '../../helpers/useSyncNow';
-import {useAccount, useSyncStatus} from '../../session/hooks';
+import {useSyncStatus} from '../../session/hooks';
+import {useAccount} from '../../session/queryHooks';
 
 interface AccountLoaderProps {
   children: (account: LocalAccount) => ReactNode;

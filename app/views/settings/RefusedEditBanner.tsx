@@ -2,7 +2,8 @@ import {useIntl} from 'react-intl';
 import {Banner} from '../../components/Banner';
 import {useAsyncAction} from '../../helpers/useAsyncAction';
 import {commonMessages} from '../../i18n/commonMessages';
-import {useAccount, useAccountContext} from '../../session/hooks';
+import {useAccountContext} from '../../session/hooks';
+import {useAccount} from '../../session/queryHooks';
 import {editAccount} from '../../sync/accounts/editAccount';
 import {messages} from './messages';
 

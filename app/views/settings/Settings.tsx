@@ -5,7 +5,7 @@ import {RowGroup} from '../../components/rows/RowGroup';
 import {Screen} from '../../components/Screen';
 import {useUnitSystem} from '../../helpers/useUnitSystem';
 import {useAppNavigation} from '../../navigation/hooks';
-import {useAccount} from '../../session/hooks';
+import {useAccount} from '../../session/queryHooks';
 import {messages as aboutMessages} from '../about/messages';
 import {messages as deletionMessages} from '../delete-account/messages';
 import {messages as exportMessages} from '../export-data/messages';

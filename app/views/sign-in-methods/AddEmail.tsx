@@ -1,6 +1,6 @@
 import {useEffect, useState} from 'react';
 import {useAppNavigation} from '../../navigation/hooks';
-import {useAccount} from '../../session/hooks';
+import {useAccount} from '../../session/queryHooks';
 import {AddEmailForm} from './AddEmailForm';
 import {AwaitingLink} from './AwaitingLink';
 

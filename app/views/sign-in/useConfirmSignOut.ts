@@ -1,6 +1,6 @@
 import {useIntl} from 'react-intl';
 import {useConfirm} from '../../components/dialogs/ConfirmProvider';
-import {useUnsentCatchCount} from '../../session/hooks';
+import {useUnsentCatchCount} from '../../session/queryHooks';
 import {messages} from './messages';
 
 /** Returns a function that asks before a sign-out, warning of catches that exist only on this phone. */

@@ -7,7 +7,7 @@ import {EmptyState} from '../../components/states/EmptyState';
 import {ErrorState} from '../../components/states/ErrorState';
 import {LoadingState} from '../../components/states/LoadingState';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
-import {useStatistics} from '../../session/hooks';
+import {useStatistics} from '../../session/queryHooks';
 import {messages} from './messages';
 import {PersonalBests} from './PersonalBests';
 

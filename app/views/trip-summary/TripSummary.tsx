@@ -9,7 +9,7 @@ import {tripTable} from '../../database/tables/trips';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {commonMessages} from '../../i18n/commonMessages';
 import {useAppNavigation, useRouteParams} from '../../navigation/hooks';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import {CatchList} from '../journal/CatchList';
 import {messages} from './messages';
 import {TripActions} from './TripActions';

@@ -12,7 +12,7 @@ import {LoadingState} from '../../components/states/LoadingState';
 import {observeTrips} from '../../database/tables/trips';
 import {useErrorFormat} from '../../helpers/useErrorFormat';
 import {useSyncRefreshControl} from '../../helpers/useSyncRefreshControl';
-import {useDatabaseQuery} from '../../session/hooks';
+import {useDatabaseQuery} from '../../session/queryHooks';
 import {messages} from './messages';
 import {TripIllustration} from './TripIllustration';
 import {TripRow} from './TripRow';

@@ -1,5 +1,5 @@
 import type {CatchSummary} from '../../database/catches/localCatch';
-import {useCatchSummaries} from '../../session/hooks';
+import {useCatchSummaries} from '../../session/queryHooks';
 
 const NO_CATCHES: CatchSummary[] = [];
 

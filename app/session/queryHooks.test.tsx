@@ -5,7 +5,7 @@ import {createMemoryDatabases} from '../../dev/headless-phone/memoryDatabases';
 import {createPhoneStorage} from '../../dev/headless-phone/phoneStorage';
 import {seedCatches} from '../../dev/headless-phone/seedCatches';
 import {openDatabase} from '../database/openDatabase';
-import {useCatch, useJournal} from './hooks';
+import {useCatch, useJournal} from './queryHooks';
 import {SessionContext} from './SessionProvider';
 
 const WAIT_OPTIONS = {timeout: 20_000};
