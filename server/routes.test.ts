@@ -173,20 +173,20 @@ describe('another angler who knows every id of the owner', () => {
 
   beforeAll(async () => {
     viewBefore = await readOwnerView();
-    const intruder = await populateAccount(
+    const otherAccount = await populateAccount(
       await signInNamedAngler(),
       routes,
       OTHER_VALUES,
     );
-    const ids = [...owner.ids, ...intruder.ids, randomUUID()];
-    // Writes go first, so that the reads show whatever a write attached to the intruder's records.
+    const ids = [...owner.ids, ...otherAccount.ids, randomUUID()];
+    // Writes go first, so that the reads show whatever a write attached to the other account's records.
     for (const method of ['POST', 'PUT', 'PATCH', 'GET', 'DELETE']) {
       for (const route of routes.filter(
         candidate => candidate.method === method,
       )) {
         // A DELETE can end the session or the account.
         const {api} =
-          method === 'DELETE' ? await signInNamedAngler() : intruder.angler;
+          method === 'DELETE' ? await signInNamedAngler() : otherAccount.angler;
         const requests = listExampleRequests(
           route,
           method === 'DELETE' ? owner.ids : ids,

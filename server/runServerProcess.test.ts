@@ -113,7 +113,7 @@ test('every acknowledged catch is measured while database connections are cut re
   expect([api, ...workers].every(server => server.isRunning())).toBe(true);
 });
 
-test('a job that outlasts its lease period is not taken from a live worker', async () => {
+test('a job that exceeds its lease period is not taken from a live worker', async () => {
   const {id} = await angler.uploadCatch({result: {delayMs: 7500}});
   const attemptCounts = new Set<number>();
   await waitUntil(async () => {

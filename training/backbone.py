@@ -35,7 +35,7 @@ STAGE_CHANNELS = (16, 24, 32, 96, 320)
 STAGE_STRIDES = (2, 4, 8, 16, 32)
 EMBEDDING_CHANNELS = 1280
 # Weight decay drove some channels to zero during pretraining.
-DEAD_WEIGHT_THRESHOLD = 1e-3
+ZERO_WEIGHT_THRESHOLD = 1e-3
 
 
 class SamePaddingConv2d(nn.Conv2d):
@@ -132,7 +132,7 @@ class MobileNetV2(nn.Module):
         for module in self.modules():
             if isinstance(module, nn.Conv2d) and module.weight.requires_grad:
                 magnitudes = module.weight.detach().abs()
-                magnitude = magnitudes[magnitudes > DEAD_WEIGHT_THRESHOLD].median().item()
+                magnitude = magnitudes[magnitudes > ZERO_WEIGHT_THRESHOLD].median().item()
                 groups.append({"params": [module.weight], "lr": relative_learning_rate * magnitude})
                 groups.append({"params": [module.bias], "lr": relative_learning_rate * 0.2})
         return groups

@@ -90,7 +90,7 @@ export const createTransferClient = (
     }
   };
 
-  const download = (request: DownloadRequest) =>
+  const runDownload = (request: DownloadRequest) =>
     runWithStallTimeout(
       controls => transfers.downloadFile({...request, ...controls}),
       request,
@@ -112,7 +112,7 @@ export const createTransferClient = (
 
     downloadFile: async (apiPath, request) => {
       const url = apiUrl + apiPath;
-      const {status} = await download({
+      const {status} = await runDownload({
         ...request,
         url,
         headers: {...request.headers, ...headers},
@@ -121,7 +121,7 @@ export const createTransferClient = (
     },
 
     downloadSignedUrl: async (url, request) => {
-      const {status} = await download({...request, url});
+      const {status} = await runDownload({...request, url});
       if (!isSuccess(status)) {
         throw createResponseError(status, null);
       }

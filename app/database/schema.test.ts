@@ -7,7 +7,7 @@ import {createMemoryDatabases} from '../../dev/headless-phone/memoryDatabases';
 import {createPhoneStorage} from '../../dev/headless-phone/phoneStorage';
 import {seedCatches} from '../../dev/headless-phone/seedCatches';
 import {uploadCatchOperation} from '../sync/catches/uploadCatch';
-import {enqueue, fetchOutboxItems} from '../sync/outbox';
+import {enqueueItem, fetchOutboxItems} from '../sync/outbox';
 import {findCatch} from './catches/catchStore';
 import {migrations, schema, tables} from './schema';
 import {writeBatch} from './writeBatch';
@@ -88,7 +88,7 @@ test.each(ALL_VERSIONS)(
     const oldDatabase = openAtVersion(version);
     await seedCatches(oldDatabase, [{id: 'unsent', status: 'pending'}]);
     await writeBatch(oldDatabase, batch =>
-      enqueue(batch, uploadCatchOperation, 'unsent'),
+      enqueueItem(batch, uploadCatchOperation, 'unsent'),
     );
     await saveDatabases();
 

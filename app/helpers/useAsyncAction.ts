@@ -9,14 +9,14 @@ import {useErrorFormat, type ErrorMessages} from './useErrorFormat';
 export const useAsyncAction = <Args extends unknown[]>(
   action: (...args: Args) => Promise<unknown>,
   featureMessages?: ErrorMessages,
-): [run: (...args: Args) => Promise<void>, isPending: boolean] => {
+): [runAction: (...args: Args) => Promise<void>, isPending: boolean] => {
   const showToast = useToast();
   const formatError = useErrorFormat(featureMessages);
   const [isPending, setIsPending] = useState(false);
   // State alone would admit a second tap that arrives before the next render.
   const isLocked = useRef(false);
 
-  const run = async (...args: Args) => {
+  const runAction = async (...args: Args) => {
     if (isLocked.current) {
       return;
     }
@@ -32,5 +32,5 @@ export const useAsyncAction = <Args extends unknown[]>(
     }
   };
 
-  return [run, isPending];
+  return [runAction, isPending];
 };

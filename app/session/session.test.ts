@@ -186,7 +186,7 @@ test('erasing an account deletes its rows, files and session', async () => {
   expect(phone.session.state.value.status).toBe('signedOut');
 });
 
-test('erasing an account spares the unsent catches of another', async () => {
+test('erasing an account keeps the unsent catches of another', async () => {
   const {phone} = fixture;
   const catchId = await captureOffline();
   await phone.session.signOut();
@@ -199,7 +199,7 @@ test('erasing an account spares the unsent catches of another', async () => {
   expect(await phone.findCatch(catchId)).toMatchObject({status: 'measured'});
 });
 
-test('an account can be erased after a sync has already met its 401', async () => {
+test('an account can be erased after a sync has already received a 401', async () => {
   const {phone, api} = fixture;
   await fixture.capture();
   api.store.accountIdsBySessionToken.clear();

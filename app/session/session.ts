@@ -109,7 +109,7 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
     ]);
   };
 
-  const restore = async (): Promise<void> => {
+  const restoreSession = async (): Promise<void> => {
     if (
       state.value.status !== 'loading' &&
       state.value.status !== 'unreadable'
@@ -154,7 +154,7 @@ export const createSession = ({device, clock}: SessionOptions): Session => {
     getClient: () => account?.context.client ?? anonymousClient,
     restore: () => {
       revoker.startRevocations();
-      return runExclusively(restore);
+      return runExclusively(restoreSession);
     },
     requestEmailLink: async (email, locale) => {
       await anonymousClient.post(

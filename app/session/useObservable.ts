@@ -42,12 +42,12 @@ export const useObservable = <TData>(
 export const useSubjectValue = <TValue>(
   subject: BehaviorSubject<TValue>,
 ): TValue => {
-  const subscribe = useCallback(
+  const subscribeToSubject = useCallback(
     (onChange: () => void) => {
       const subscription = subject.subscribe(onChange);
       return () => subscription.unsubscribe();
     },
     [subject],
   );
-  return useSyncExternalStore(subscribe, () => subject.value);
+  return useSyncExternalStore(subscribeToSubject, () => subject.value);
 };

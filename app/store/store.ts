@@ -29,7 +29,7 @@ export const createAppStore = (storage: KeyValueStorage, session: Session) =>
         key: 'store',
         storage,
         blacklist: [baseApi.reducerPath],
-        // The default gives up after 5 s, and then overwrites the stored preferences.
+        // The default times out after 5 s, and then overwrites the stored preferences.
         timeout: 0,
       },
       rootReducer,

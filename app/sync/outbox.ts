@@ -65,7 +65,7 @@ const createItem = (
  * Adds an item in the same transaction as the change that it sends. Items of
  * one `subjectId` are sent in order; different subjects never block each other.
  */
-export const enqueue = async <TPayload>(
+export const enqueueItem = async <TPayload>(
   batch: Batch,
   {type: operationType}: OutboxOperation<TPayload>,
   subjectId: string,

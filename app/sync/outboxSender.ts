@@ -6,7 +6,7 @@ import {type Batch, writeBatch} from '../database/writeBatch';
 import type {AccountResources} from '../session/accountContext';
 import {fetchOutboxItems, type SendResult} from './outbox';
 
-/** More than one, so that a single upload that always stalls holds up nothing else. */
+/** More than one, so that a single upload that always stalls blocks no other item. */
 const MAX_CONSECUTIVE_NETWORK_FAILURES = 3;
 
 export interface OutboxReport {

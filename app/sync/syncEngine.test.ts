@@ -136,7 +136,7 @@ test('a clock that is set back does not postpone a retry', async () => {
   expect(await getStatus(catchId)).toBe('measured');
 });
 
-test('an upload that always fails holds up no other catch', async () => {
+test('an upload that always fails blocks no other catch', async () => {
   const {phone} = fixture;
   phone.setOnline(false);
   const failingId = await fixture.capture();

@@ -26,6 +26,6 @@ export const isWeatherLookupAutomatic = (
 ): boolean =>
   Date.parse(uploadedAt) - Date.parse(capturedAt) <= AUTOMATIC_LOOKUP_WINDOW_MS;
 
-/** Rounds to 0.1° (about 11 km), so that the weather server never learns a fishing spot. */
+/** Rounds to 0.1° (about 11 km), so that the weather server never receives exact coordinates. */
 export const roundWeatherCoordinate = (degrees: number): number =>
   Math.round(degrees * 10) / 10;

@@ -6,7 +6,7 @@ export type AccessLevel = 'viewer' | 'member' | 'organizer';
 type AccessRefusal =
   'contest_not_found' | 'membership_required' | 'organizer_required';
 
-/** An outsider gets the same answer for a private contest as for one that does not exist. */
+/** A non-member gets the same answer for a private contest as for one that does not exist. */
 export const getAccessRefusal = (
   visibility: ContestVisibility,
   role: ContestRole | null,

@@ -24,7 +24,7 @@ export interface Entry {
   rejectionReason: string | null;
 }
 
-/** An entry as other anglers see it. It has no field for a place, time, note or contact. */
+/** An entry as other anglers see it. It has no field for a location, time, note or contact. */
 export interface SharedEntry {
   id: string;
   /** Null for "Unknown". */

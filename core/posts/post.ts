@@ -6,13 +6,13 @@ export const MAX_POST_CATCH_COUNT = 10;
 export const MAX_CAPTION_LENGTH = 500;
 export const FEED_PAGE_SIZE = 20;
 
-/** All that one angler learns of another's account. */
+/** The only account fields that other anglers receive. */
 export interface AnglerProfile {
   anglerId: string;
   displayName: string;
 }
 
-/** A catch as other anglers see it. It has no capture time or weather, which would narrow down the place. */
+/** A catch as other anglers see it. It has no capture time or weather, which would narrow down the location. */
 export interface PostedCatch {
   id: string;
   speciesCode: string | null;

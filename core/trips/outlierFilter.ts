@@ -86,7 +86,7 @@ export class OutlierFilter {
     return !nextFix.isContinuous || !isSpike(releasedFix, pendingFix, nextFix);
   }
 
-  /** Suspects that persist, or outnumber the fixes before them, are the truth. */
+  /** Accepts suspectFixes once they span MAX_SUSPECT_DURATION_MS or outnumber the trusted fixes. */
   private addSuspectFix(fix: LocationFix): FilteredFix[] {
     const suspectCount = this.suspectFixes.push(fix);
     if (

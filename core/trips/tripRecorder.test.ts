@@ -116,7 +116,7 @@ describe('bad fixes', () => {
     expect(replayFixes([...fixes, fixes[140]])).toEqual(replayFixes(fixes));
   });
 
-  test('one fix 500 m astray adds no distance, wherever it falls', () => {
+  test('one 500 m outlier adds no distance, at any index', () => {
     const fixes = simulateWalk();
     fixes.forEach((_fix, startIndex) => {
       expect(
@@ -129,8 +129,8 @@ describe('bad fixes', () => {
 
   test.each([
     ['a 40 m spike', {eastM: 40}],
-    ['20 fixes astray', {fixCount: 20}],
-    ['a minute astray', {fixCount: 60}],
+    ['20 consecutive outliers', {fixCount: 20}],
+    ['a minute of outliers', {fixCount: 60}],
   ])('%s adds no distance', (_name, displacement) => {
     const {distanceM} = replayFixes(
       displaceFixes(simulateWalk(), {startIndex: 50, ...displacement}),

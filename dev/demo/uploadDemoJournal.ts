@@ -16,7 +16,7 @@ const MEASUREMENT_TIMEOUT_MS = 120_000;
 
 const getTripId = (seed: DemoSeed) => getDemoId(seed, 'trip');
 
-/** Uploads a morning's walk past the places of the catches that have isOnTrip. */
+/** Uploads a morning's walk past the locations of the catches that have isOnTrip. */
 export const uploadDemoTrip = async (
   seed: DemoSeed,
   angler: TestAngler,

@@ -17,7 +17,7 @@ type MaybePromise<TValue> = TValue | Promise<TValue>;
 export interface FaultProxy {
   url: string;
   targetUrl: string;
-  /** The route of every request, including those that met a fault. */
+  /** The route of every request, including those with an injected fault. */
   requestLog: string[];
   isOffline: boolean;
   /** Runs before a request is forwarded. */

@@ -91,7 +91,7 @@ export const createMemoryKeyValueStorage = ({
   },
 });
 
-/** Sends every transfer to `proxyUrl`, so that signed URLs meet the phone's faults too. */
+/** Sends every transfer to `proxyUrl`, so that injected faults apply to signed URLs too. */
 export const createMemoryTransfers = (
   storage: PhoneStorage,
   proxyUrl: string,

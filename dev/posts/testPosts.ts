@@ -13,7 +13,7 @@ import type {DevServices} from '../server/devServices';
 import {getSuccessBody, type TestAngler} from '../server/testAngler';
 
 /** Signs in three anglers who share a contest and follow nobody. */
-export const signInContestMates = async (
+export const signInContestMembers = async (
   server: Pick<DevServices, 'url' | 'inbox'>,
 ) => {
   const {organizer, ana, ben} = await signInClub(server);

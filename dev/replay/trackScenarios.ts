@@ -100,7 +100,7 @@ const DISTANCE_ROWS: ScenarioRow[] = [
   ['an hour standing still', standStill, 0, 30],
   ['a 2 km walk', walkPath(followLine), 2000, 60],
   [
-    'a 2 km walk with a fix 500 m astray',
+    'a 2 km walk with a 500 m outlier',
     seed => displaceFixes(walkPath(followLine)(seed), {startIndex: 700}),
     2000,
     60,

@@ -78,7 +78,7 @@ export const startDevServices = async (
       PUBLIC_URL: url,
       HOST: LOOPBACK_HOST,
       PORT: String(port),
-      // Lets a test pose as separate callers through X-Forwarded-For.
+      // Lets a test set a distinct client address through X-Forwarded-For.
       TRUSTED_PROXIES: 'loopback',
       LOG_LEVEL: 'error',
       SMTP_URL: inbox.smtpUrl,

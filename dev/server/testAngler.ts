@@ -24,7 +24,7 @@ export interface UploadOptions extends Partial<CatchUpload> {
   media?: Buffer;
 }
 
-/** Resolves for every status, and poses as a caller of its own so that rate limits stay separate. */
+/** Resolves for every status, and uses a distinct client address so that rate limits stay separate. */
 export const createApiClient = (
   baseURL: string,
   sessionToken?: string,

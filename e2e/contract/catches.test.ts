@@ -91,7 +91,7 @@ describeContract(api => {
     expect(await listCatchIds()).toEqual([id]);
   });
 
-  test('a failed catch keeps no place, notes, media or measurement', async () => {
+  test('a failed catch keeps no location, notes, media or measurement', async () => {
     const {id} = await angler.uploadCatch({
       ...LAKE,
       notes: 'Private',
@@ -171,7 +171,7 @@ describeContract(api => {
     });
   });
 
-  test('a deletion that overtakes its upload wins', async () => {
+  test('a deletion that arrives before its upload takes precedence', async () => {
     const id = randomUUID();
     expect((await angler.api.delete(`/catches/${id}`)).status).toBe(204);
 

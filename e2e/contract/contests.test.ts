@@ -69,7 +69,7 @@ describeContract(api => {
     expect(data.items).toMatchObject([{id, role: null, inviteCode: null}]);
   });
 
-  test('an invite code forgives case and spaces', async () => {
+  test('an invite code ignores case and spaces', async () => {
     const {details} = await createTestContest(organizer);
     const inviteCode = [...details.inviteCode].join(' ').toLowerCase();
 

@@ -5,7 +5,7 @@ import {
   listRelatedNames,
   publishPost,
   sendReport,
-  signInContestMates,
+  signInContestMembers,
 } from '../../dev/posts/testPosts';
 import {signInAngler} from '../../dev/server/testAngler';
 import {describeContract} from './describeContract';
@@ -25,7 +25,7 @@ describeContract(api => {
     (await caller.api.get(`/relationships/${other.id}`)).data;
 
   beforeEach(async () => {
-    ({organizer, ana, ben, contest} = await signInContestMates(api));
+    ({organizer, ana, ben, contest} = await signInContestMembers(api));
     post = await publishPost(ana);
   });
 
@@ -50,13 +50,13 @@ describeContract(api => {
     expect((await ana.api.put(`/following/${ana.id}`)).status).toBe(403);
   });
 
-  test('a stranger cannot follow, block or report', async () => {
-    const stranger = await signInAngler(api, {displayName: 'Sam'});
+  test('an unrelated angler cannot follow, block or report', async () => {
+    const unrelatedAngler = await signInAngler(api, {displayName: 'Sam'});
 
     const responses = [
-      await stranger.api.put(`/following/${ana.id}`),
-      await stranger.api.put(`/blocks/${ana.id}`),
-      await sendReport(stranger, {anglerId: ana.id}),
+      await unrelatedAngler.api.put(`/following/${ana.id}`),
+      await unrelatedAngler.api.put(`/blocks/${ana.id}`),
+      await sendReport(unrelatedAngler, {anglerId: ana.id}),
     ];
 
     expect(responses.map(({data}) => data.code)).toEqual([
@@ -98,7 +98,7 @@ describeContract(api => {
     expect(lastPage).toMatchObject({nextCursor: null, totalCount: 2});
   });
 
-  test('a block wins over a simultaneous acceptance', async () => {
+  test('a block takes precedence over a simultaneous acceptance', async () => {
     await ben.api.put(`/following/${ana.id}`);
 
     await Promise.all([

@@ -117,7 +117,7 @@ describeContract(api => {
     });
   });
 
-  test('an upload that arrives after the deletion does not revive the trip', async () => {
+  test('an upload that arrives after the deletion does not restore the trip', async () => {
     const {trip} = createSampleTrip();
     await angler.api.delete(`/trips/${trip.id}`);
 

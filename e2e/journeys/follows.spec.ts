@@ -2,7 +2,7 @@ import {
   addFollower,
   getFeed,
   publishPost,
-  signInContestMates,
+  signInContestMembers,
 } from '../../dev/posts/testPosts';
 import {openLeaderboard} from '../support/contestSteps';
 import {expect, test} from '../support/fixtures';
@@ -27,11 +27,11 @@ const confirmMenuAction = async (
     .click();
 };
 
-test('a contest mate sees posts only once the author accepts', async ({
+test('another contest member sees posts only once the author accepts', async ({
   server,
   openPhone,
 }) => {
-  const {ana, ben, contest} = await signInContestMates(server);
+  const {ana, ben, contest} = await signInContestMembers(server);
   const {catchId} = await contest.addEntry(ana);
   await publishPost(ana, {catchIds: [catchId], caption: 'For followers'});
   const {page: benPage} = await openPhone({angler: ben});
@@ -57,7 +57,7 @@ test('a contest mate sees posts only once the author accepts', async ({
 });
 
 test('an author removes a follower', async ({server, openPhone}) => {
-  const {ana, ben} = await signInContestMates(server);
+  const {ana, ben} = await signInContestMembers(server);
   await addFollower(ana, ben);
   await publishPost(ana);
   const {page} = await openPhone({angler: ana});
@@ -74,7 +74,7 @@ test('a follower blocks an author, then unblocks them', async ({
   server,
   openPhone,
 }) => {
-  const {ana, ben} = await signInContestMates(server);
+  const {ana, ben} = await signInContestMembers(server);
   await addFollower(ana, ben);
   await publishPost(ana);
   const {page} = await openPhone({angler: ben});
@@ -94,7 +94,7 @@ test('a reported post is taken down, and its author reads why', async ({
   server,
   openPhone,
 }) => {
-  const {ana, ben} = await signInContestMates(server);
+  const {ana, ben} = await signInContestMembers(server);
   await addFollower(ana, ben);
   const {id: postId} = await publishPost(ana);
   const {page: benPage} = await openPhone({angler: ben});

@@ -2,7 +2,7 @@ import type {Page} from '@playwright/test';
 import {
   getFeed,
   publishPost,
-  signInContestMates,
+  signInContestMembers,
 } from '../../dev/posts/testPosts';
 import {signInAngler} from '../../dev/server/testAngler';
 import {openLeaderboard, openNewestCatch} from '../support/contestSteps';
@@ -35,7 +35,7 @@ test('check 10: a deleted catch is gone from the Journal, the leaderboard and th
   server,
   openPhone,
 }) => {
-  const {ana, contest} = await signInContestMates(server);
+  const {ana, contest} = await signInContestMembers(server);
   const bluegill = await contest.addEntry(ana, BLUEGILL);
   const pike = await contest.addEntry(ana, PIKE);
   await publishPost(ana, {catchIds: [pike.catchId, bluegill.catchId]});

@@ -28,7 +28,7 @@ export class SimulatedAngler {
     private readonly photo: Buffer,
   ) {}
 
-  async capture(
+  async captureCatch(
     phone: HeadlessPhone,
     result: CannedResult = {},
   ): Promise<string> {
@@ -50,9 +50,9 @@ export class SimulatedAngler {
 
   /**
    * One phone edits notes and the other the species, so the last value of each is
-   * known. Both move the pin, where they only have to agree on a winner.
+   * known. Both move the pin, where they only have to converge on one value.
    */
-  async edit(phone: HeadlessPhone, phoneIndex: number): Promise<void> {
+  async editCatch(phone: HeadlessPhone, phoneIndex: number): Promise<void> {
     const expectedCatch = await this.pickRecentCatch(phone);
     if (expectedCatch?.status !== 'measured') {
       return;
@@ -68,7 +68,7 @@ export class SimulatedAngler {
     Object.assign(expectedCatch, edit);
   }
 
-  async delete(phone: HeadlessPhone): Promise<void> {
+  async deleteCatch(phone: HeadlessPhone): Promise<void> {
     const expectedCatch = await this.pickRecentCatch(phone);
     if (expectedCatch) {
       await deleteCatch(phone.context, expectedCatch.id);
@@ -83,7 +83,7 @@ export class SimulatedAngler {
     };
   }
 
-  /** Recent catches are the ones still in flight. The other phone may have deleted the pick. */
+  /** Recent catches are the ones still in flight. The other phone may have deleted the selected one. */
   private async pickRecentCatch(
     phone: HeadlessPhone,
   ): Promise<ExpectedCatch | undefined> {

@@ -18,7 +18,7 @@ import {createRandomSource, type RandomSource} from './randomSource';
 import {SimulatedAngler} from './simulatedAngler';
 
 const EMAIL = 'angler@example.com';
-const SETTLE_TIMEOUT_MS = 180_000;
+const WAIT_TIMEOUT_MS = 180_000;
 const MAX_PAUSE_MS = 120;
 
 const FAULT_WEIGHTS: [Fault | undefined, number][] = [
@@ -84,7 +84,7 @@ export class Simulation {
   }
 
   /** Each action starts while the syncs of earlier ones may still be running. */
-  async actUntil(catchCount: number): Promise<void> {
+  async performActionsUntil(catchCount: number): Promise<void> {
     const weights = Object.entries(ACTION_WEIGHTS) as [Action, number][];
     while (this.angler.expectedCatches.size < catchCount) {
       const action = this.random.pickWeighted(weights);
@@ -103,18 +103,18 @@ export class Simulation {
   /** Adds one catch, and sends SIGKILL while it is measuring and a job is running. */
   async killServerWhileMeasuring(): Promise<void> {
     const [phone] = this.phones;
-    const catchId = await this.angler.capture(phone, {delayMs: 4000});
+    const catchId = await this.angler.captureCatch(phone, {delayMs: 4000});
     await waitUntil(async () => {
       if (!phone.context.sync.status.value.isSyncing) {
         phone.setOnline(true);
       }
-      const rows = await this.query(
+      const rows = await this.runQuery(
         `SELECT 1 FROM catches, graphile_worker.jobs
          WHERE catches.id = $1 AND status = 'measuring' AND locked_at IS NOT NULL`,
         [catchId],
       );
       return rows.length > 0;
-    }, SETTLE_TIMEOUT_MS);
+    }, WAIT_TIMEOUT_MS);
     await this.server.kill();
     this.countEvent('serverKill');
   }
@@ -123,13 +123,13 @@ export class Simulation {
     return this.server.start();
   }
 
-  /** Adds one catch on each phone, whose upload meets a real 401; then signs in again. */
+  /** Adds one catch on each phone, whose upload receives a real 401; then signs in again. */
   async revokeSessions(): Promise<void> {
     for (const phone of this.phones) {
       phone.setOnline(false);
-      await this.angler.capture(phone);
+      await this.angler.captureCatch(phone);
     }
-    await this.query('DELETE FROM sessions');
+    await this.runQuery('DELETE FROM sessions');
     for (const phone of this.phones) {
       await waitUntil(() => {
         phone.setOnline(true);
@@ -141,16 +141,16 @@ export class Simulation {
   }
 
   /** Ends the faults, and lets only the phones' own timers drain their outboxes. */
-  async settle(): Promise<void> {
+  async drainOutboxes(): Promise<void> {
     for (const phone of this.phones) {
       phone.network.chooseFault = undefined;
       phone.network.isOffline = false;
       await waitUntil(async () => {
         await phone.advanceTime(3_600_000);
         return (await fetchOutboxItems(phone.context.database)).length === 0;
-      }, SETTLE_TIMEOUT_MS);
+      }, WAIT_TIMEOUT_MS);
     }
-    await waitForJobs(this.services, SETTLE_TIMEOUT_MS);
+    await waitForJobs(this.services, WAIT_TIMEOUT_MS);
     await Promise.all(this.phones.map(phone => phone.syncNow()));
   }
 
@@ -179,14 +179,14 @@ export class Simulation {
     phoneIndex: number,
   ) {
     const actions: Record<Action, () => unknown> = {
-      capture: () => this.angler.capture(phone),
+      capture: () => this.angler.captureCatch(phone),
       captureWithoutMarker: () =>
-        this.angler.capture(phone, {failReason: 'marker_not_found'}),
-      edit: () => this.angler.edit(phone, phoneIndex),
-      delete: () => this.angler.delete(phone),
+        this.angler.captureCatch(phone, {failReason: 'marker_not_found'}),
+      edit: () => this.angler.editCatch(phone, phoneIndex),
+      delete: () => this.angler.deleteCatch(phone),
       goOffline: () => phone.setOnline(false),
       goOnline: () => phone.setOnline(true),
-      // Also trips the timeout of any transfer that is in flight.
+      // Also triggers the timeout of any transfer that is in flight.
       advanceTime: () =>
         this.phones.forEach(({clock}) => clock.advance(120_000)),
       foreground: () => phone.setForeground(true),
@@ -196,12 +196,12 @@ export class Simulation {
   }
 
   private async signIn({session}: HeadlessPhone): Promise<void> {
-    await this.query('TRUNCATE rate_limits');
+    await this.runQuery('TRUNCATE rate_limits');
     await session.requestEmailLink(EMAIL);
     await session.verifyEmailLink(this.services.inbox.getLatestToken(EMAIL));
   }
 
-  private query(sql: string, parameters?: unknown[]) {
+  private runQuery(sql: string, parameters?: unknown[]) {
     return queryDatabase(this.services.databaseUrl, sql, parameters);
   }
 

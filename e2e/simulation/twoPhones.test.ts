@@ -25,15 +25,15 @@ beforeAll(async () => {
   const roundCount = Math.ceil(CATCH_COUNT / CATCHES_PER_ROUND);
   const roundSize = CATCH_COUNT / roundCount;
   for (let roundIndex = 0; roundIndex < roundCount; roundIndex++) {
-    await simulation.actUntil(roundSize * (roundIndex + 0.3));
+    await simulation.performActionsUntil(roundSize * (roundIndex + 0.3));
     await simulation.killServerWhileMeasuring();
-    await simulation.actUntil(roundSize * (roundIndex + 0.4));
+    await simulation.performActionsUntil(roundSize * (roundIndex + 0.4));
     await simulation.restartServer();
-    await simulation.actUntil(roundSize * (roundIndex + 0.7));
+    await simulation.performActionsUntil(roundSize * (roundIndex + 0.7));
     await simulation.revokeSessions();
   }
-  await simulation.actUntil(CATCH_COUNT);
-  await simulation.settle();
+  await simulation.performActionsUntil(CATCH_COUNT);
+  await simulation.drainOutboxes();
   console.info(`Seed ${SEED}: ${JSON.stringify(simulation.eventCounts)}`);
 }, TIMEOUT_MS);
 
@@ -42,7 +42,7 @@ afterAll(async () => {
   await services.stop();
 });
 
-test('the run met every kind of fault', () => {
+test('the run includes every kind of fault', () => {
   expect(Object.keys(simulation.eventCounts)).toEqual(
     expect.arrayContaining([
       'drop_request',

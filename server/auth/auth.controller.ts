@@ -54,7 +54,9 @@ export class AuthController {
 
   @Public()
   @Get('link/:purpose')
-  @ApiOperation({summary: 'Show the page that opens the app; spends nothing'})
+  @ApiOperation({
+    summary: 'Show the page that opens the app; the token stays valid',
+  })
   getLinkPage(
     @ValidParam('purpose', purposeSchema) purpose: EmailLinkPurpose,
     @ValidQuery(linkQuerySchema) {token}: {token: string},

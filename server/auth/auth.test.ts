@@ -111,7 +111,7 @@ describe('sign-in links', () => {
     );
   });
 
-  test('a mail scanner that opens the link spends nothing', async () => {
+  test('a mail scanner that opens the link does not consume it', async () => {
     const email = createEmail();
     const token = await requestToken(email);
     const {status} = await fetch(server.inbox.getLatestLink(email), {

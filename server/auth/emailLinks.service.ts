@@ -92,7 +92,7 @@ export class EmailLinksService implements OnModuleInit {
     }
   }
 
-  /** Spends the link and runs applyEmail in one transaction, so a failure leaves the link usable. */
+  /** Consumes the link and runs applyEmail in one transaction, so a failure leaves the link usable. */
   async redeemLink<TResult>(
     {token, purpose, userId, clientAddress}: RedeemLinkRequest,
     applyEmail: (manager: EntityManager, email: string) => Promise<TResult>,

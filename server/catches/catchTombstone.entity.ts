@@ -1,6 +1,6 @@
 import {Entity, PrimaryColumn} from 'typeorm';
 
-/** Marks an id as deleted, so that a late or repeated upload cannot revive it. */
+/** Marks an id as deleted, so that a late or repeated upload cannot restore it. */
 @Entity('catch_tombstones')
 export class CatchTombstoneEntity {
   @PrimaryColumn('uuid')

@@ -213,7 +213,7 @@ describe('server faults', () => {
     expect(await listAllFiles()).toEqual(filesBefore);
   });
 
-  test('an upload that outlasts its file is not acknowledged', async () => {
+  test('an upload whose file was already removed is not acknowledged', async () => {
     runAfterNextWrite(() => runDelayedJobs(server));
     expect((await angler.postCatch()).status).toBe(500);
   });

@@ -65,7 +65,7 @@ test('"Look up weather" fills in an old catch', async () => {
   expect((await lookUpWeather(id)).weather).toEqual(EXPECTED_WEATHER);
 });
 
-test('the weather server learns the capture’s hour, and its place to 0.1° only', async () => {
+test('the weather server receives the capture’s hour, and its coordinates to 0.1° only', async () => {
   await lookUpWeather((await uploadOldCatch()).id);
   expect(Object.fromEntries(server.weather.queries[0])).toMatchObject({
     latitude: '45',

@@ -91,7 +91,7 @@ export class CatchesController {
 
   @Delete(':id')
   @HttpCode(204)
-  @ApiOperation({summary: 'Delete a catch for good'})
+  @ApiOperation({summary: 'Delete a catch permanently'})
   deleteCatch(
     @CurrentUserId() userId: string,
     @IdParam() id: string,
@@ -102,7 +102,7 @@ export class CatchesController {
   @Post(':id/weather')
   @HttpCode(200)
   @ApiOperation({
-    summary: 'Look up the weather at the time and place of a catch',
+    summary: 'Look up the weather at the time and location of a catch',
   })
   async lookUpWeather(
     @CurrentUserId() userId: string,

@@ -108,7 +108,7 @@ describe('deletion', () => {
     expect((await angler.api.delete(`/catches/${id}`)).status).toBe(204);
   });
 
-  test('an upload that arrives after its deletion does not revive the catch', async () => {
+  test('an upload that arrives after its deletion does not restore the catch', async () => {
     const id = randomUUID();
     await angler.api.delete(`/catches/${id}`);
     expect((await angler.postCatch({id})).data).toMatchObject(DELETED);

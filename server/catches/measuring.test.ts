@@ -113,7 +113,7 @@ test('a catch deleted during the measurement leaves no file', async () => {
   expect(await listFiles(server.mediaDirectory)).toEqual(filesBefore);
 });
 
-test('one angler’s backlog does not hold up another’s catch', async () => {
+test('one angler’s backlog does not block another’s catch', async () => {
   const otherAngler = await signInAngler(server);
   await startPausedMeasurement();
   await angler.uploadCatch({result: {lengthMm: 501}});

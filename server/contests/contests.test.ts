@@ -49,7 +49,7 @@ describe('access', () => {
       ),
     );
 
-  test('every route answers an outsider as if a private contest did not exist', async () => {
+  test('every route answers a non-member as if a private contest did not exist', async () => {
     const contest = await createTestContest(organizer, [ana]);
     const entry = await contest.addEntry(ana);
     const routes = [...listMemberRoutes(entry), ...listOrganizerRoutes(entry)];
@@ -73,7 +73,7 @@ describe('access', () => {
     );
   });
 
-  test('an outsider can read the leaderboard of a public contest', async () => {
+  test('a non-member can read the leaderboard of a public contest', async () => {
     const contest = await createTestContest(organizer, [ana], {
       visibility: 'public',
     });

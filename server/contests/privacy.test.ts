@@ -58,7 +58,7 @@ const readSharedResponses = async (): Promise<string> => {
 const getThumbnailUrl = async () =>
   (await contest.getLeaderboard(ben)).items[0].thumbnailUrl;
 
-test('no response holds the place, notes, email or phone of another angler', async () => {
+test('no response holds the location, notes, email or phone of another angler', async () => {
   const text = await readSharedResponses();
 
   expect(text).toContain('Bluegill');

@@ -21,7 +21,7 @@ export const isPrimaryKeyViolation = (error: unknown): boolean =>
 export const isForeignKeyViolation = (error: unknown): boolean =>
   getErrorCode(error) === '23503';
 
-/** True for an error that the same request may not meet again. */
+/** True for an error that the same request may not raise again. */
 export const isTransientError = (error: unknown): boolean =>
   error instanceof QueryRunnerAlreadyReleasedError ||
   error instanceof QueryRunnerProviderAlreadyReleasedError ||

@@ -6,7 +6,7 @@ const RENEWAL_INTERVAL_MS = 1000;
 const LEASE_DURATION = '5 seconds';
 
 /**
- * graphile-worker frees the jobs of a dead worker only after four hours. Each
+ * graphile-worker frees the jobs of a crashed worker only after four hours. Each
  * process therefore renews a lease on the jobs that it is running, and unlocks
  * any job whose lease has expired.
  */

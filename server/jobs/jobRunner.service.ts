@@ -22,7 +22,7 @@ const BACKGROUND_CONCURRENCY = 4;
 /** Measuring has its own workers, so that no other job can delay it. */
 export type WorkerPoolName = 'measuring' | 'background';
 
-/** Must be idempotent: a job runs again if it throws or its process dies. */
+/** Must be idempotent: a job runs again if it throws or its process exits. */
 export type JobHandler<TPayload> = (
   payload: TPayload,
   attemptNumber: number,

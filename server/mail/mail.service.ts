@@ -5,7 +5,7 @@ import {ApiException} from '../http/api.exception';
 import {getErrorCode} from '../logging/getErrorCode';
 import {SETTINGS, type Settings} from '../settings/settings';
 
-// Shorter than the app's request timeout, so that the screen learns the cause.
+// Shorter than the app's request timeout, so that the app receives the error code.
 const SMTP_TIMEOUT_MS = 8000;
 
 export interface MailMessage {

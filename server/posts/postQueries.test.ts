@@ -7,7 +7,7 @@ import {PostEntity} from './entities/post.entity';
 import {listFeedRows} from './postQueries';
 
 const USER_IDS = Array.from({length: 8}, () => randomUUID());
-const [VIEWER_ID, STRANGER_ID, ...FOLLOWED_IDS] = USER_IDS;
+const [VIEWER_ID, UNFOLLOWED_ID, ...FOLLOWED_IDS] = USER_IDS;
 
 let server: DevServer;
 
@@ -48,7 +48,7 @@ const postsArbitrary = fc.uniqueArray(
 const formatCursor = ({createdAt, id}) => `${createdAt.getTime()}_${id}`;
 
 const isVisible = ({userId, takedownReason}) =>
-  userId === VIEWER_ID || (userId !== STRANGER_ID && takedownReason === null);
+  userId === VIEWER_ID || (userId !== UNFOLLOWED_ID && takedownReason === null);
 
 test('a feed page has the newest visible posts after its cursor', async () => {
   const {manager} = server.dataSource;

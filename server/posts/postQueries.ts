@@ -18,7 +18,7 @@ export interface PostRow extends PostEntity {
   catches: PostedCatchRow[];
 }
 
-// No query here selects a catch's place, time, weather or notes.
+// No query here selects a catch's location, time, weather or notes.
 const POSTED_CATCH_COLUMNS = `
   catches.id, species_code AS "speciesCode", length_mm AS "lengthMm",
   girth_mm AS "girthMm", weight_est_g AS "weightEstG", media_id AS "mediaId"`;

@@ -7,7 +7,7 @@ import sharp from 'sharp';
 import {
   addFollower,
   publishPost,
-  signInContestMates,
+  signInContestMembers,
 } from '../../dev/posts/testPosts';
 import {getSamplePath} from '../../dev/samples/samplePath';
 import {type DevServer, startDevServer} from '../../dev/server/devServer';
@@ -100,7 +100,7 @@ const findSecrets = (content: string | Buffer) =>
 // The real measurer runs here, because it is what re-encodes the pictures.
 beforeAll(async () => {
   server = await startDevServer({measurer: 'real'});
-  const {organizer, ana, ben, contest} = await signInContestMates(server);
+  const {organizer, ana, ben, contest} = await signInContestMembers(server);
   await server.dataSource.query('UPDATE users SET phone = $2 WHERE id = $1', [
     ana.id,
     PHONE,

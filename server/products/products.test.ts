@@ -41,7 +41,7 @@ test('a repeated registration returns the existing product', async () => {
   expect((await angler.api.post('/products', product)).data).toEqual(product);
 });
 
-test('a repeated registration does not revive a removed product', async () => {
+test('a repeated registration does not restore a removed product', async () => {
   const product = await angler.registerProduct();
   await angler.api.delete(`/products/${product.id}`);
   await angler.api.post('/products', product);

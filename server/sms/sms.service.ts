@@ -3,7 +3,7 @@ import axios from 'axios';
 import {getErrorCode} from '../logging/getErrorCode';
 import {SETTINGS, type Settings} from '../settings/settings';
 
-// Shorter than the app's request timeout, so that the screen learns the cause.
+// Shorter than the app's request timeout, so that the app receives the error code.
 const REQUEST_TIMEOUT_MS = 8000;
 
 const GSM_CODING = 0;

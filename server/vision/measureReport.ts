@@ -41,11 +41,11 @@ const roundToHundredth = (value: number): number =>
 
 const reportSizes = (
   {lengthMm, toleranceMm, depthMm}: MeasuredFrame,
-  [likeliest]: SpeciesPrediction[],
+  [topPrediction]: SpeciesPrediction[],
 ): Partial<MeasureReport> => {
   const girthMm = estimateGirthMm(
     depthMm,
-    speciesTable.find(({code}) => code === likeliest.code)?.girthRatio,
+    speciesTable.find(({code}) => code === topPrediction.code)?.girthRatio,
   );
   return {
     status: 'measured',

@@ -9,7 +9,7 @@ let models: Promise<VisionModels> | undefined;
 const getModels = (): Promise<VisionModels> =>
   (models ??= loadVisionModels(workerData));
 
-export const warmUp = async (): Promise<void> => {
+export const preloadModels = async (): Promise<void> => {
   await getModels();
 };
 

@@ -3,7 +3,7 @@ import {createTemporaryDirectory} from '../../dev/samples/temporaryDirectory';
 import {createMeasurerPool} from './measurerPool';
 
 const CRASHING_WORKER = `
-  exports.warmUp = () => {};
+  exports.preloadModels = () => {};
   exports.measure = ({filePath}) => new Promise(resolve => setImmediate(() => {
     if (filePath === 'exit') process.exit(1);
     if (filePath === 'throw') throw new Error('uncaught');

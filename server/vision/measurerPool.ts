@@ -4,7 +4,7 @@ import 'sharp';
 import type {Measurer, MeasureRequest, MeasureResult} from './measurer';
 import type {InferenceOptions} from './types';
 
-/** Far beyond any normal job; it frees a worker that is stuck. */
+/** Much longer than any normal job; it terminates a hung worker. */
 const JOB_TIMEOUT_MS = 180_000;
 
 export interface MeasurerPoolOptions extends InferenceOptions {
@@ -35,7 +35,7 @@ export const createMeasurerPool = ({
   pool.on('error', reportError);
   // Loading the models as a job makes close() wait for it: stopping a thread inside native code aborts the process.
   for (let index = 0; index < workerCount; index++) {
-    pool.run(null, {name: 'warmUp'}).catch(reportError);
+    pool.run(null, {name: 'preloadModels'}).catch(reportError);
   }
   return {
     measure: request =>

@@ -71,7 +71,7 @@ test('measures the depth without the fins', () => {
   expect(Math.abs(bass.depthMm / expectedDepthMm - 1)).toBeLessThan(0.05);
 });
 
-test('names the three likeliest species', () => {
+test('names the three most probable species', () => {
   expect(bass.species).toHaveLength(3);
   expect(bass.species[0].code).toBe('largemouth-bass');
 });

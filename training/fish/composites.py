@@ -166,7 +166,7 @@ def render_heatmap(shape, point, sigma):
     return np.outer(vertical, horizontal)
 
 
-def subsample(array):
+def subsample_array(array):
     return array[::OUTPUT_STRIDE, ::OUTPUT_STRIDE]
 
 
@@ -174,7 +174,7 @@ def render_negative_sample(rng, backgrounds, view):
     """Returns (image, targets) for a view without a fish."""
     image = sample_background(rng, backgrounds, VIEW_SIZES[view])
     add_distractors(rng, image, fish_length=180)
-    output_shape = subsample(image).shape[:2]
+    output_shape = subsample_array(image).shape[:2]
     targets = np.zeros((OUTPUT_CHANNEL_COUNT, *output_shape), np.float32)
     return simulate_camera(rng, image), targets
 
@@ -191,13 +191,13 @@ def render_fish_sample(rng, annotation, backgrounds, view, is_pasted):
     if view != "endpoint" and rng.random() < (0.35 if is_pasted else 0.12):
         add_hands(rng, image, mask, pose)
 
-    output_shape = subsample(mask).shape
+    output_shape = subsample_array(mask).shape
     sigma = 2 + 0.012 * pose.length
     targets = np.empty((OUTPUT_CHANNEL_COUNT, *output_shape), np.float32)
-    targets[MASK] = subsample(mask) / 255
+    targets[MASK] = subsample_array(mask) / 255
     targets[SNOUT] = render_heatmap(output_shape, pose.to_pixels(-0.5, 0), sigma)
     targets[TAIL] = render_heatmap(output_shape, pose.to_pixels(0.5, 0), sigma)
-    targets[POSITION] = np.clip(subsample(coordinate_grid)[..., 0] + 0.5, 0, 1)
+    targets[POSITION] = np.clip(subsample_array(coordinate_grid)[..., 0] + 0.5, 0, 1)
     if not mask.any():  # A mined false positive, which has no snout or tail either.
         targets[:] = 0
     return simulate_camera(rng, image), targets

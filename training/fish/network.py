@@ -23,7 +23,7 @@ def build_spatial_layer(channels, dilation=1):
     return nn.Sequential(convolution, nn.BatchNorm2d(channels, momentum=0.02), nn.ReLU(True))
 
 
-def upsample_to(features, reference):
+def upsample_features(features, reference):
     size = reference.shape[-2:]
     return functional.interpolate(features, size, mode="bilinear", align_corners=True)
 
@@ -36,7 +36,7 @@ class DecoderStage(nn.Module):
         self.fusion = build_spatial_layer(out_channels)
 
     def forward(self, features, skip_features):
-        upsampled = upsample_to(self.reduction(features), skip_features)
+        upsampled = upsample_features(self.reduction(features), skip_features)
         return self.fusion(upsampled + self.lateral(skip_features))
 
 
@@ -74,7 +74,7 @@ class FishNetwork(nn.Module):
             features = features + layer(features)
         for stage, skip in zip(self.decoder_stages, reversed(skip_features)):
             features = stage(features, skip)
-        coarse_logits = upsample_to(self.coarse_head(features), edge_features)
+        coarse_logits = upsample_features(self.coarse_head(features), edge_features)
         return coarse_logits + self.edge_head(self.edge_stage(features, edge_features))
 
 

@@ -36,8 +36,8 @@ def fit_calibration(similarities, class_indexes):
         log_confidences = get_log_confidences(similarities, *parameters)
         return -log_confidences[np.arange(len(class_indexes)), class_indexes].mean()
 
-    logit_scale, likeliest_similarity = minimize(compute_loss, [16, 0.4], method="Nelder-Mead").x
-    for similarity in np.arange(likeliest_similarity, 1, 0.005):
+    logit_scale, fitted_similarity = minimize(compute_loss, [16, 0.4], method="Nelder-Mead").x
+    for similarity in np.arange(fitted_similarity, 1, 0.005):
         if meets_targets(get_log_confidences(similarities, logit_scale, similarity), class_indexes):
             return {"logitScale": round(logit_scale, 2), "unknownSimilarity": round(similarity, 3)}
     raise ValueError(f"No unknown similarity gives a precision of {MINIMUM_PRECISION}")

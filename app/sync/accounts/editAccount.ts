@@ -8,7 +8,7 @@ import {parseInput} from '@tailspan/core/api/parseInput';
 import {ownAccountTable} from '../../database/tables/ownAccount';
 import {type Batch, writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
-import {enqueue, fetchOutboxItems, type OutboxOperation} from '../outbox';
+import {enqueueItem, fetchOutboxItems, type OutboxOperation} from '../outbox';
 
 export const editAccountOperation: OutboxOperation<AccountEdit> = {
   type: 'account.edit',
@@ -60,7 +60,7 @@ export const editAccount = (
         {...account, ...fullEdit, refusedEdit: undefined},
       ]);
     }
-    await enqueue(batch, editAccountOperation, accountId, fullEdit);
+    await enqueueItem(batch, editAccountOperation, accountId, fullEdit);
   });
 
 /** Needs a connection, because the server refuses the join or post that follows without the name. */

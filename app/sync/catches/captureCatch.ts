@@ -8,7 +8,7 @@ import {productTable} from '../../database/tables/products';
 import {writeBatch} from '../../database/writeBatch';
 import {DiskFullError} from '../../device/files';
 import type {AccountResources} from '../../session/accountContext';
-import {enqueue} from '../outbox';
+import {enqueueItem} from '../outbox';
 import {deleteCatchFiles, getCatchFileName} from './catchFiles';
 import {getMarkerFields} from './catchMarker';
 import {addCatchDeletion} from './deleteCatch';
@@ -20,7 +20,7 @@ import {uploadCatchOperation} from './uploadCatch';
 /** A database write that fails with less free space than this is blamed on the disk. */
 const LOW_SPACE_BYTES = 10_000_000;
 
-/** A later fix, such as one delivered when the app resumes, may be of another place. */
+/** A later fix, such as one delivered when the app resumes, may be of another location. */
 const MAX_LOCATION_DELAY_MS = 60_000;
 
 export interface Capture {
@@ -121,9 +121,9 @@ export const captureCatch = async (
         {...fields, lat: location?.lat ?? null, lon: location?.lon ?? null},
       ]);
       if (mediaType === 'photo') {
-        await enqueue(batch, downscalePhotoOperation, catchId);
+        await enqueueItem(batch, downscalePhotoOperation, catchId);
       }
-      await enqueue(batch, uploadCatchOperation, catchId);
+      await enqueueItem(batch, uploadCatchOperation, catchId);
       if (replacedCatchId) {
         await addCatchDeletion(batch, resources, replacedCatchId);
       }

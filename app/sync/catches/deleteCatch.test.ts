@@ -43,7 +43,7 @@ test('a catch that only looks unsent is deleted on the server too', async () => 
   expect(await phone.listCatches()).toEqual([]);
 });
 
-test('the response to an upload does not revive a catch deleted meanwhile', async () => {
+test('the response to an upload does not restore a catch deleted meanwhile', async () => {
   const {phone} = fixture;
   phone.network.chooseFault = route => route.startsWith('DELETE') && 503;
   const catchId = await phone.capture(await createPlainJpeg());
@@ -56,7 +56,7 @@ test('the response to an upload does not revive a catch deleted meanwhile', asyn
   expect(await phone.listCatches()).toEqual([]);
 });
 
-test('a download does not revive a catch whose deletion is unsent', async () => {
+test('a download does not restore a catch whose deletion is unsent', async () => {
   const {phone} = fixture;
   const catchId = await fixture.capture();
   const secondPhone = await fixture.startPhone();

@@ -5,7 +5,7 @@ import {
 } from '../../database/catches/catchStore';
 import {type Batch, writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
-import {discardOutboxItems, enqueue, type OutboxOperation} from '../outbox';
+import {discardOutboxItems, enqueueItem, type OutboxOperation} from '../outbox';
 import {purgeCatches, removeCatchDependents} from './applyCatchChanges';
 
 export const deleteCatchOperation: OutboxOperation = {
@@ -32,7 +32,7 @@ export const deleteCatchOperation: OutboxOperation = {
 
 /**
  * The row stays, hidden, until the server acknowledges the deletion, so that no
- * download revives the catch. The server is told even of a catch that looks
+ * download restores the catch. The server is told even of a catch that looks
  * unsent, because the response to its upload may have been lost.
  */
 export const addCatchDeletion = async (
@@ -48,7 +48,7 @@ export const addCatchDeletion = async (
   });
   if (isUpdated) {
     await discardOutboxItems(batch, catchId);
-    await enqueue(batch, deleteCatchOperation, catchId);
+    await enqueueItem(batch, deleteCatchOperation, catchId);
     await removeCatchDependents(batch, resources, [catchId]);
   }
 };

@@ -41,8 +41,8 @@ export const downloadCatchFile = async (
     const {data} = await client.get<Catch>(`/catches/${catchId}`);
     await downloadMedia(data.media);
   }
-  const wasDeletedMeanwhile = !(await findCatch(database, catchId));
-  if (wasDeletedMeanwhile) {
+  const wasDeletedDuringDownload = !(await findCatch(database, catchId));
+  if (wasDeletedDuringDownload) {
     await deleteCatchFiles(resources, catchId);
   }
 };

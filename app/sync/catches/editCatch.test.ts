@@ -50,7 +50,7 @@ test('a species edit offline gives the girth and weight that the server will', a
   ]);
 });
 
-test('choosing "Unknown" settles a catch that needs a species', async () => {
+test('choosing "Unknown" satisfies the required species choice', async () => {
   const {phone, api} = fixture;
   api.store.setSwitches({measurement: 'low_confidence'});
   const catchId = await fixture.capture();

@@ -9,7 +9,7 @@ import {findCatch, putCatches} from '../../database/catches/catchStore';
 import {fetchSpeciesByCode} from '../../database/tables/species';
 import {type Batch, writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
-import {enqueue, type OutboxOperation} from '../outbox';
+import {enqueueItem, type OutboxOperation} from '../outbox';
 import {storeCatchResponse} from './applyCatchChanges';
 import {createRefusalRecorder} from './catchRefusal';
 import {applyEdit} from './mergeCatch';
@@ -59,7 +59,7 @@ export const addCatchEdit = async (
   await putCatches(batch, [
     applyEdit({...storedCatch, refusal}, validEdit, speciesByCode),
   ]);
-  await enqueue(batch, editCatchOperation, catchId);
+  await enqueueItem(batch, editCatchOperation, catchId);
 };
 
 export const editCatch = (

@@ -3,7 +3,7 @@ import {findCatch, putCatches} from '../../database/catches/catchStore';
 import {writeBatch} from '../../database/writeBatch';
 import type {AccountContext} from '../../session/accountContext';
 
-/** Looks up the weather at the capture's time and place. Needs a connection; rejects with an ApiError. */
+/** Looks up the weather at the capture's time and location. Needs a connection; rejects with an ApiError. */
 export const lookUpWeather = async (
   {client, database, sync}: AccountContext,
   catchId: string,

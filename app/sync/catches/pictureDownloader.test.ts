@@ -80,7 +80,7 @@ test('an expired URL is renewed', async () => {
   ]);
 });
 
-test('a failed download holds up no other, and is retried after the backoff', async () => {
+test('a failed download blocks no other, and is retried after the backoff', async () => {
   const otherId = await fixture.capture();
   const failingId = await fixture.capture();
   const secondPhone = await fixture.startSignedOutPhone();

@@ -59,7 +59,7 @@ test('an upload that is cut off by a kill resumes at launch', async () => {
   ]);
 });
 
-test('a failed catch keeps its picture, time and place on the phone only', async () => {
+test('a failed catch keeps its picture, time and location on the phone only', async () => {
   const {phone, api} = fixture;
   api.store.setSwitches({measurement: 'marker_not_found'});
 
@@ -92,7 +92,7 @@ describe('a refused upload', () => {
     });
   });
 
-  test('holds up no other catch', async () => {
+  test('blocks no other catch', async () => {
     await captureWithFault(413);
 
     const catchId = await fixture.capture();

@@ -24,7 +24,7 @@ const requestAction = async (action, catchId) => {
   await fixture.phone.waitUntilIdle();
 };
 
-const reconnect = async () => {
+const reconnectPhone = async () => {
   fixture.phone.setOnline(true);
   await fixture.phone.waitUntilIdle();
 };
@@ -43,7 +43,7 @@ test('an entry of a catch captured offline survives a restart and is sent after 
   await requestAction('submit', catchId);
   await fixture.phone.restart();
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(listServerEntries()).toMatchObject([{catchId}]);
   expect(await listLocalEntries()).toMatchObject([
@@ -80,7 +80,7 @@ test('a catch that is renamed and entered again offline enters as the new specie
   await setCatchSpecies(fixture.phone.context, catchId, 'walleye');
   await requestAction('submit', catchId);
 
-  await reconnect();
+  await reconnectPhone();
 
   expect(await listLocalEntries()).toMatchObject([
     {serverEntry: {speciesCode: 'walleye'}},
@@ -115,7 +115,7 @@ test('a withdrawal removes an entry whose response was lost', async () => {
   expect(listServerEntries()).toEqual([]);
 });
 
-test('a withdrawal made while the submission is in flight wins', async () => {
+test('a withdrawal made while the submission is in flight takes precedence', async () => {
   const {context, network} = fixture.phone;
   const catchId = await fixture.capture();
   network.beforeResponse = route =>
@@ -136,7 +136,7 @@ test('deleting a catch drops its queued entry', async () => {
   await requestAction('submit', catchId);
 
   await deleteCatch(fixture.phone.context, catchId);
-  await reconnect();
+  await reconnectPhone();
 
   expect(await listLocalEntries()).toEqual([]);
   expect(await listOutboxItems()).toEqual([]);

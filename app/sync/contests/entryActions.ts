@@ -10,7 +10,7 @@ import {
 import {writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
 import {
-  enqueue,
+  enqueueItem,
   fetchOutboxItems,
   type OutboxItem,
   type OutboxOperation,
@@ -102,5 +102,5 @@ export const requestEntryAction = (
         refusal: null,
       },
     ]);
-    await enqueue(batch, entryOperation, id, action);
+    await enqueueItem(batch, entryOperation, id, action);
   });

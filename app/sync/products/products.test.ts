@@ -30,7 +30,7 @@ test('a removal reaches a second phone', async () => {
   expect(await listProducts(secondPhone)).toEqual([]);
 });
 
-test('a download does not revive a product whose removal is unsent', async () => {
+test('a download does not restore a product whose removal is unsent', async () => {
   const {phone, api} = fixture;
   const [product] = await listProducts();
   api.store.putRecord(phone.context.accountId, 'product', product.id, product);

@@ -7,7 +7,7 @@ import {v4 as createUuid} from 'uuid';
 import {fetchProducts, productTable} from '../../database/tables/products';
 import {writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
-import {enqueue, type OutboxOperation} from '../outbox';
+import {enqueueItem, type OutboxOperation} from '../outbox';
 
 export const registerProductOperation: OutboxOperation<ProductRegistration> = {
   type: 'product.register',
@@ -46,7 +46,7 @@ export const registerProduct = (
       ? {...existingProduct, refusal: undefined}
       : newProduct;
     await productTable.put(batch, [product]);
-    await enqueue(batch, registerProductOperation, product.id, {
+    await enqueueItem(batch, registerProductOperation, product.id, {
       id: product.id,
       type: product.type,
       serial: product.serial,

@@ -2,7 +2,7 @@ import type {Product} from '@tailspan/core/products/product';
 import {fetchProducts, productTable} from '../../database/tables/products';
 import {writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
-import {enqueue, type OutboxOperation} from '../outbox';
+import {enqueueItem, type OutboxOperation} from '../outbox';
 
 export const removeProductOperation: OutboxOperation<Product> = {
   type: 'product.remove',
@@ -31,7 +31,7 @@ export const removeProduct = (
     for (const product of products) {
       if (product.serial === removedSerial) {
         await productTable.remove(batch, [product.id]);
-        await enqueue(batch, removeProductOperation, product.id, product);
+        await enqueueItem(batch, removeProductOperation, product.id, product);
       }
     }
   });

@@ -7,7 +7,7 @@ import {
   getEffectiveConsent,
 } from '../../database/tables/science';
 import type {Batch} from '../../database/writeBatch';
-import {enqueue} from '../outbox';
+import {enqueueItem} from '../outbox';
 import type {SyncedCatches} from '../syncFeature';
 import {shareCatchOperation} from './shareCatch';
 
@@ -39,8 +39,13 @@ export const queueShareableCatches = async (
   );
   for (const fish of candidates) {
     if (deriveRecordValues(fish) !== null) {
-      // A subject of its own, so that a record in backoff holds up no edit of its catch.
-      await enqueue(batch, shareCatchOperation, `science/${fish.id}`, fish.id);
+      // A subject of its own, so that a record in backoff blocks no edit of its catch.
+      await enqueueItem(
+        batch,
+        shareCatchOperation,
+        `science/${fish.id}`,
+        fish.id,
+      );
     }
   }
 };

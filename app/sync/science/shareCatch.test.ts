@@ -119,7 +119,7 @@ describe('with consent', () => {
     expect(getRecords().size).toBe(1);
   });
 
-  test('a record in backoff holds up no edit of its catch', async () => {
+  test('a record in backoff blocks no edit of its catch', async () => {
     const {phone} = fixture;
     phone.network.chooseFault = route => route === CREATE_ROUTE && 503;
 

@@ -2,7 +2,7 @@ import type {Trip} from '@tailspan/core/trips/trip';
 import {removeTrip, tripTable} from '../../database/tables/trips';
 import {type Batch, writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
-import {discardOutboxItems, enqueue, type OutboxOperation} from '../outbox';
+import {discardOutboxItems, enqueueItem, type OutboxOperation} from '../outbox';
 import {getGpxDirectory} from './writeGpxFile';
 
 export const deleteTripOperation: OutboxOperation<Trip> = {
@@ -41,6 +41,6 @@ export const deleteTrip = (
     const trip = await tripTable.find(batch.database, tripId);
     if (trip) {
       await eraseLocalTrip(batch, resources, tripId);
-      await enqueue(batch, deleteTripOperation, tripId, trip);
+      await enqueueItem(batch, deleteTripOperation, tripId, trip);
     }
   });

@@ -64,7 +64,7 @@ test('a refused upload is shown on the trip until a retry succeeds', async () =>
   expect(await listTrips(await fixture.startPhone())).toEqual([trip]);
 });
 
-test('a refusal of points outlasts the download of their summary', async () => {
+test('a refusal of points persists after the download of their summary', async () => {
   fixture.phone.network.chooseFault = route => route.includes('/points') && 413;
   await recordTrip();
   await fixture.phone.syncNow();
@@ -87,7 +87,7 @@ test('a deletion on another phone removes the points and the exported file here'
   expect(fixture.phone.storage.files.size).toBe(0);
 });
 
-test('a download does not revive a trip whose deletion is still queued', async () => {
+test('a download does not restore a trip whose deletion is still queued', async () => {
   fixture.phone.network.chooseFault = () => 'drop_response';
   const trip = await recordTrip();
   fixture.phone.network.chooseFault = route =>

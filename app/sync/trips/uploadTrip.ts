@@ -3,7 +3,7 @@ import {POINT_BATCH_SIZE} from '@tailspan/core/trips/tripSchemas';
 import {fetchTripPoints, tripTable} from '../../database/tables/trips';
 import {type Batch, writeBatch} from '../../database/writeBatch';
 import type {AccountResources} from '../../session/accountContext';
-import {discardOutboxItems, enqueue, type OutboxOperation} from '../outbox';
+import {discardOutboxItems, enqueueItem, type OutboxOperation} from '../outbox';
 
 const recordRefusal: OutboxOperation<unknown>['recordRefusal'] = (
   {database},
@@ -48,13 +48,13 @@ export const uploadPointsOperation: OutboxOperation<{batchIndex: number}> = {
 /** Stores an ended trip, and queues its summary followed by its points. */
 export const saveTrip = async (batch: Batch, trip: Trip): Promise<void> => {
   await tripTable.put(batch, [{...trip, refusal: undefined}]);
-  await enqueue(batch, uploadTripOperation, trip.id);
+  await enqueueItem(batch, uploadTripOperation, trip.id);
   for (
     let batchIndex = 0;
     batchIndex * POINT_BATCH_SIZE < trip.pointCount;
     batchIndex++
   ) {
-    await enqueue(batch, uploadPointsOperation, trip.id, {batchIndex});
+    await enqueueItem(batch, uploadPointsOperation, trip.id, {batchIndex});
   }
 };
 

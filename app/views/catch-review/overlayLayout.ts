@@ -50,7 +50,8 @@ export const getEndTicks = (
     }));
   });
 
-const clamp = (value: number, max: number) => Math.max(0, Math.min(value, max));
+const clampCoordinate = (value: number, max: number) =>
+  Math.max(0, Math.min(value, max));
 
 /**
  * Returns the top left corners of two labels just beyond the ends of the depth
@@ -67,11 +68,11 @@ export const getLabelPositions = (
   ].map(([start, end]) => {
     const direction = getDirection(start, end);
     return {
-      x: clamp(
+      x: clampCoordinate(
         end.x + ((direction.x - 1) * label.width) / 2,
         width - label.width,
       ),
-      y: clamp(
+      y: clampCoordinate(
         end.y + ((direction.y - 1) * label.height) / 2,
         height - label.height,
       ),

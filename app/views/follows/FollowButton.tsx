@@ -22,7 +22,7 @@ const styles = StyleSheet.create({
   button: {flex: 1},
 });
 
-/** Follows a contest mate, with a menu beside it to block or report them. */
+/** Follows a member of a shared contest, with a menu beside it to block or report them. */
 export const FollowButton = (angler: AnglerProfile) => {
   const intl = useIntl();
   const {

@@ -66,7 +66,7 @@ export class FollowGraph {
     const relationship = this.getRelationship(userId, anglerId);
     if (
       !Object.values(relationship).some(Boolean) &&
-      !this.isContestMate(userId, anglerId)
+      !this.sharesContestWith(userId, anglerId)
     ) {
       throw new FakeApiError(404, 'not_found');
     }
@@ -80,7 +80,7 @@ export class FollowGraph {
     if (this.follows.has(key)) {
       return;
     }
-    if (!this.isContestMate(userId, anglerId)) {
+    if (!this.sharesContestWith(userId, anglerId)) {
       throw createPostError('shared_contest_required');
     }
     this.follows.set(key, createEdge('requested'));
@@ -124,7 +124,7 @@ export class FollowGraph {
       : this.follows.get(getEdgeKey(anglerId, userId));
   }
 
-  private isContestMate(userId: string, anglerId: string): boolean {
+  private sharesContestWith(userId: string, anglerId: string): boolean {
     return (
       userId !== anglerId &&
       this.findSharedContestName(userId, anglerId) !== null

@@ -66,28 +66,28 @@ const listTablesReferencingUsers = async () => {
   return rows.map(({name}) => name);
 };
 
-const addContestRows = async (angler: TestAngler, friend: TestAngler) => {
-  const ownContest = await createTestContest(angler, [friend]);
+const addContestRows = async (angler: TestAngler, otherAngler: TestAngler) => {
+  const ownContest = await createTestContest(angler, [otherAngler]);
   await ownContest.addEntry(angler, {lengthMm: 500});
-  const joinedContest = await createTestContest(friend, [angler]);
+  const joinedContest = await createTestContest(otherAngler, [angler]);
   await joinedContest.addEntry(angler, {lengthMm: 450});
-  const formerContest = await createTestContest(friend, [angler]);
+  const formerContest = await createTestContest(otherAngler, [angler]);
   getSuccessBody(
-    await friend.api.delete(`${formerContest.path}/members/${angler.id}`),
+    await otherAngler.api.delete(`${formerContest.path}/members/${angler.id}`),
   );
 };
 
-const addPostRows = async (angler: TestAngler, friend: TestAngler) => {
-  await addFollower(angler, friend);
-  await addFollower(friend, angler);
+const addPostRows = async (angler: TestAngler, otherAngler: TestAngler) => {
+  await addFollower(angler, otherAngler);
+  await addFollower(otherAngler, angler);
   await angler.api.delete(`/posts/${(await publishPost(angler)).id}`);
   const post = await publishPost(angler, {caption: PRIVATE_VALUES.text});
   getSuccessBody(
-    await sendReport(friend, {anglerId: angler.id, postId: post.id}),
+    await sendReport(otherAngler, {anglerId: angler.id, postId: post.id}),
   );
-  const rival = await signInAngler(server, {displayName: 'Rival'});
-  await createTestContest(rival, [angler]);
-  getSuccessBody(await angler.api.put(`/blocks/${rival.id}`));
+  const blockedAngler = await signInAngler(server, {displayName: 'Rival'});
+  await createTestContest(blockedAngler, [angler]);
+  getSuccessBody(await angler.api.put(`/blocks/${blockedAngler.id}`));
 };
 
 /** Leaves a notice and a weather lookup waiting for their retries. */
@@ -120,16 +120,16 @@ const listIdentifyingValues = async (angler: TestAngler) => {
 };
 
 describe('deleting an account that has used every feature', () => {
-  let friend: TestAngler;
-  let friendFiles: string[];
+  let otherAngler: TestAngler;
+  let otherAnglerFiles: string[];
   let identifyingValues: string[];
   let tablesBefore: string[];
   let filesBefore: string[];
 
   beforeAll(async () => {
-    friend = await signInAngler(server, {displayName: 'Friend'});
-    await friend.uploadCatch();
-    friendFiles = await listFiles(server.mediaDirectory);
+    otherAngler = await signInAngler(server, {displayName: 'Friend'});
+    await otherAngler.uploadCatch();
+    otherAnglerFiles = await listFiles(server.mediaDirectory);
 
     const angler = await signInAngler(server, {displayName: 'Angler'});
     await linkEmail(server, angler, `second-${angler.email}`);
@@ -140,8 +140,8 @@ describe('deleting an account that has used every feature', () => {
     await populateAccount(angler, await listRoutes(server.url), PRIVATE_VALUES);
     await setConsent(angler, true);
     await shareNewCatch(angler);
-    await addContestRows(angler, friend);
-    await addPostRows(angler, friend);
+    await addContestRows(angler, otherAngler);
+    await addPostRows(angler, otherAngler);
     await addFailingJobs(angler);
     identifyingValues = await listIdentifyingValues(angler);
     tablesBefore = await findTablesContaining(identifyingValues);
@@ -171,12 +171,12 @@ describe('deleting an account that has used every feature', () => {
   });
 
   test('leaves only other anglers’ files in the media store', async () => {
-    expect(filesBefore.length).toBeGreaterThan(friendFiles.length);
-    expect(await listFiles(server.mediaDirectory)).toEqual(friendFiles);
+    expect(filesBefore.length).toBeGreaterThan(otherAnglerFiles.length);
+    expect(await listFiles(server.mediaDirectory)).toEqual(otherAnglerFiles);
   });
 
   test('leaves another angler’s journal', async () => {
-    expect((await friend.api.get('/catches')).data.items).toHaveLength(1);
+    expect((await otherAngler.api.get('/catches')).data.items).toHaveLength(1);
   });
 });
 

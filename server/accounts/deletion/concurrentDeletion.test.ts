@@ -2,7 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {
   addFollower,
   sendPost,
-  signInContestMates,
+  signInContestMembers,
 } from '../../../dev/posts/testPosts';
 import {type DevServer, startDevServer} from '../../../dev/server/devServer';
 import {queueBehindLock} from '../../../dev/server/queueBehindLock';
@@ -15,7 +15,7 @@ beforeAll(async () => {
 });
 afterAll(() => server.stop());
 beforeEach(async () => {
-  ({organizer, ana, ben, contest} = await signInContestMates(server));
+  ({organizer, ana, ben, contest} = await signInContestMembers(server));
 });
 
 test.each([
@@ -56,7 +56,7 @@ test('anglers who follow each other can delete their accounts at once', async ()
   expect(responses.map(({status}) => status)).toEqual([204, 204]);
 });
 
-test('a contest outlasts an organizer and a successor who are deleted at once', async () => {
+test('a contest remains when its organizer and successor are deleted concurrently', async () => {
   await queueBehindLock(
     server,
     `SELECT FROM contests WHERE id = '${contest.id}' FOR UPDATE`,

@@ -49,10 +49,12 @@ test('a failed catch has a row that names no file', async () => {
 });
 
 test('account.json has the angler’s posts and contest entries, and no one else’s', async () => {
-  const friend = await signInAngler(server, {displayName: 'Bob'});
-  const contest = await createTestContest(friend, [angler], {name: 'Open'});
-  await publishPost(friend, {
-    catchIds: [(await contest.addEntry(friend)).catchId],
+  const otherAngler = await signInAngler(server, {displayName: 'Bob'});
+  const contest = await createTestContest(otherAngler, [angler], {
+    name: 'Open',
+  });
+  await publishPost(otherAngler, {
+    catchIds: [(await contest.addEntry(otherAngler)).catchId],
   });
   const {catchId} = await contest.addEntry(angler, {lengthMm: 500});
   await publishPost(angler, {caption: 'At last', catchIds: [catchId]});

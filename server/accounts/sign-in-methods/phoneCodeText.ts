@@ -21,7 +21,7 @@ export const PHONE_CODE_TEXT: Record<
   },
 };
 
-/** Takes the place of a sign-in code for a number that no account has. */
+/** Sent instead of a sign-in code for a number that no account has. */
 export const UNKNOWN_NUMBER_TEXT: Record<Language, string> = {
   en: 'No Tailspan account has this number. Sign in by email, then add it in Settings.',
   es: 'Este número no tiene cuenta de Tailspan. Entra con tu correo.',

@@ -96,7 +96,7 @@ export class PhoneCodesService implements OnModuleInit {
     );
   }
 
-  /** Spends the code, or throws `code_incorrect` or `code_expired`. */
+  /** Consumes the code, or throws `code_incorrect` or `code_expired`. */
   async redeemCode(scope: CodeScope, code: string): Promise<void> {
     const errorCode = await this.dataSource.transaction(manager =>
       this.recordAttempt(manager, this.hashScope(scope), code),

@@ -50,7 +50,7 @@ export class PhoneMethodService {
     await this.codes.sendCode({purpose: 'sign-in', phone, userId}, caller);
   }
 
-  /** The scope names the number's current owner, so a code dies when the number is removed. */
+  /** The scope names the number's current owner, so a code is invalidated when the number is removed. */
   async signInByCode({phone, code}: PhoneVerification): Promise<SignInResult> {
     const {manager} = this.dataSource;
     const userId = await findPhoneOwnerId(manager, phone);

@@ -13,7 +13,7 @@ export interface RankedStanding extends Standing {
 }
 
 export interface Ranking {
-  /** First place first. */
+  /** Sorted by rank. */
   standings: RankedStanding[];
   indexByAnglerId: Map<string, number>;
 }

@@ -83,14 +83,14 @@ export const listRelatedAnglers = async (
   return {...page, totalCount};
 };
 
-export const isContestMate = async (
+export const sharesContestWith = async (
   manager: EntityManager,
   userId: string,
   anglerId: string,
 ): Promise<boolean> =>
   userId !== anglerId && (await haveSharedContest(manager, userId, anglerId));
 
-/** Throws a 404 unless a contest, follow or block links the two, so that an id never resolves to a stranger's name. */
+/** Throws a 404 unless a contest, follow or block links the two, so that an id never resolves to an unrelated angler's name. */
 export const assertAnglerKnown = async (
   manager: EntityManager,
   userId: string,
@@ -103,7 +103,7 @@ export const assertAnglerKnown = async (
   );
   const isRelated =
     outgoingStatus !== null || incomingStatus !== null || isBlocked;
-  if (!isRelated && !(await isContestMate(manager, userId, anglerId))) {
+  if (!isRelated && !(await sharesContestWith(manager, userId, anglerId))) {
     throw new NotFoundApiException();
   }
 };

@@ -34,7 +34,7 @@ export class RelationshipsController {
 
   @Put('following/:anglerId')
   @HttpCode(204)
-  @ApiOperation({summary: 'Ask to follow a contest mate'})
+  @ApiOperation({summary: 'Ask to follow a member of a shared contest'})
   requestFollow(
     @CurrentUserId() userId: string,
     @IdParam('anglerId') anglerId: string,

@@ -17,7 +17,7 @@ import {PostException} from '../post.exception';
 import {
   assertAnglerKnown,
   getRelationship,
-  isContestMate,
+  sharesContestWith,
   listRelatedAnglers,
 } from './relationshipQueries';
 
@@ -67,7 +67,7 @@ export class RelationshipsService {
         if (current.outgoingStatus !== null) {
           return;
         }
-        if (!(await isContestMate(manager, userId, anglerId))) {
+        if (!(await sharesContestWith(manager, userId, anglerId))) {
           throw new PostException('shared_contest_required');
         }
         await manager.insert(FollowEntity, {

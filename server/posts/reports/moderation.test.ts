@@ -5,7 +5,7 @@ import {
   getFirstCatchPath,
   publishPost,
   sendReport,
-  signInContestMates,
+  signInContestMembers,
 } from '../../../dev/posts/testPosts';
 import {type DevServer, startDevServer} from '../../../dev/server/devServer';
 
@@ -14,7 +14,7 @@ let ana, ben, post;
 
 beforeAll(async () => {
   server = await startDevServer();
-  ({ana, ben} = await signInContestMates(server));
+  ({ana, ben} = await signInContestMembers(server));
   await addFollower(ana, ben);
 });
 beforeEach(async () => {

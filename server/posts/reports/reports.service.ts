@@ -35,7 +35,7 @@ export class ReportsService {
     private readonly rateLimiter: RateLimiterService,
   ) {}
 
-  /** Needs no current follow, so that removing a contest mate does not prevent their report. */
+  /** Needs no current follow, so that removing a contest member does not prevent their report. */
   async createReport(reporterId: string, report: NewReport): Promise<void> {
     const {manager} = this.dataSource;
     const {anglerId, postId} = report;

@@ -13,7 +13,7 @@ const PANEL_WEIGHT = 0.6;
 
 const MAX_OUTSIDE_RATIO = 0.8;
 const SCORE_NOISE = 4;
-const MIN_VIVID_SCORE = 30;
+const MIN_HIGH_CHROMA_SCORE = 30;
 
 /** Keeps the noise of nearly black pixels out of the logarithm. */
 const LOG_OFFSET = 30;
@@ -66,7 +66,7 @@ export const scoreSurfaceColor = (
     : scoreBallColor(model, red, green, blue);
 };
 
-/** Tells the end of the ball from its shading. Grass can be as vivid as a tennis ball, but it is darker. */
+/** Distinguishes the ball's edge from its shading. Grass can have a tennis ball's chroma, but it is darker. */
 export const isSurfaceBoundary = (
   model: BallModel,
   inside: Color,
@@ -79,10 +79,11 @@ export const isSurfaceBoundary = (
     outside[1],
     outside[2],
   );
-  const isDuller = outsideScore + SCORE_NOISE < MAX_OUTSIDE_RATIO * insideScore;
+  const hasLowerScore =
+    outsideScore + SCORE_NOISE < MAX_OUTSIDE_RATIO * insideScore;
   const isDarker =
     getBrightness(outside) < MAX_OUTSIDE_RATIO * getBrightness(inside);
-  return isDuller || (isDarker && insideScore >= MIN_VIVID_SCORE);
+  return hasLowerScore || (isDarker && insideScore >= MIN_HIGH_CHROMA_SCORE);
 };
 
 /** Compares ratios, so that an edge on the ball's shaded side counts as much as one on its lit side. */

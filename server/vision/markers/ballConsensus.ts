@@ -101,7 +101,7 @@ const voteForRadius = (
 
 /**
  * Finds the ellipse near a candidate that the most edges lie on (a Hough transform).
- * Fingers, seams, logos and the line between light and shade lose the vote.
+ * Fingers, seams, logos and the line between light and shade get fewer votes.
  */
 export const findConsensusEllipse = (
   image: RgbImage,

@@ -59,7 +59,7 @@ const getColorDistance = (left: Color, right: Color): number => {
   return Math.sqrt(sum / (leftDivisor * rightDivisor));
 };
 
-/** The centroid of a peak's upper half, which compression noise moves less than its summit. */
+/** The centroid of a peak's upper half, which compression noise moves less than its maximum. */
 const getPeakCentroid = (values: number[], peakIndex: number): number => {
   const halfHeight = values[peakIndex] / 2;
   let firstIndex = peakIndex;
@@ -81,7 +81,7 @@ const locateSteepestChange = (colors: Color[]): number | null => {
     .slice(GRADIENT_SPAN_STEPS)
     .map((color, index) => getColorDistance(colors[index], color));
   const middle = (changes.length - 1) / 2;
-  // Of two peaks, such as the rim and a seam beside it, the one nearer the fitted outline is the likelier.
+  // Of two peaks, such as the rim and a seam beside it, the one nearer the fitted outline is the more probable.
   const ranks = changes.map((change, index) =>
     change > changes[index - 1] && change >= changes[index + 1]
       ? change / (1 + ((index - middle) / HALF_RANK_STEPS) ** 2)

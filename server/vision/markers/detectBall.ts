@@ -16,13 +16,13 @@ import {
 } from './ellipse';
 import {getNominalFocalLengthPx, type MarkerDetection} from './markerDetection';
 
-/** Skin and wood share the orange ball's hue, so it has to be the more vivid of the two. */
+/** Skin and wood share the orange ball's hue, so its thresholds are the higher of the two. */
 const FACE_THRESHOLDS: Record<
   BallModel,
-  {minSaturation: number; vividScore: number}
+  {minSaturation: number; highChromaScore: number}
 > = {
-  ball40: {minSaturation: 0.58, vividScore: 70},
-  ball67: {minSaturation: 0.36, vividScore: 50},
+  ball40: {minSaturation: 0.58, highChromaScore: 70},
+  ball67: {minSaturation: 0.36, highChromaScore: 50},
 };
 const MIN_FACE_SCORE = 35;
 const FACE_RING_FRACTIONS = [0.25, 0.5, 0.7, 0.85];
@@ -37,7 +37,7 @@ const BLUR_TOLERANCE = 0.7;
 const HIDDEN_RIM_TOLERANCE = 0.2;
 const TILT_TOLERANCE_RADIANS = (MAX_LEVEL_TILT_DEGREES * Math.PI) / 180;
 
-/** A ball in deep shade needs a clearer rim than a vivid one. Returns null for a face of the wrong colour. */
+/** A ball in deep shade needs more rim coverage than one with high chroma. Returns null for a face of the wrong colour. */
 const getRequiredCoverage = (
   image: RgbImage,
   model: BallModel,
@@ -48,7 +48,7 @@ const getRequiredCoverage = (
       sampleColor(image, getPolarPoint(centre, angle, fraction * radius)),
     ),
   );
-  const {minSaturation, vividScore} = FACE_THRESHOLDS[model];
+  const {minSaturation, highChromaScore} = FACE_THRESHOLDS[model];
   const score = getMedian(colors.map(color => scoreBallColor(model, ...color)));
   if (
     score < MIN_FACE_SCORE ||
@@ -56,7 +56,7 @@ const getRequiredCoverage = (
   ) {
     return null;
   }
-  return score < vividScore ? CLEAR_RIM_COVERAGE : MIN_RIM_COVERAGE;
+  return score < highChromaScore ? CLEAR_RIM_COVERAGE : MIN_RIM_COVERAGE;
 };
 
 const isBall = (

@@ -9,7 +9,7 @@ import {MediaError} from './mediaError';
 const SUPPORTED_CODECS = ['h264', 'hevc'];
 const HDR_TRANSFERS = ['arib-std-b67', 'smpte2084'];
 
-/** Ten seconds of 240 fps slow motion, with room to spare. */
+/** Ten seconds of 240 fps slow motion, plus a margin. */
 const MAX_FRAME_COUNT = 2600;
 
 export interface VideoStream {

@@ -9,7 +9,7 @@ import type {VideoStream} from './probeVideo';
 
 const MAX_SAMPLE_COUNT = 5;
 
-/** A median needs three values to outvote a bad one. */
+/** A median needs three values to reject an outlier. */
 const MIN_KEYFRAME_COUNT = 3;
 
 /** Maps HLG or PQ to standard range, with HDR's reference white of 203 nits as white. */
@@ -35,7 +35,7 @@ export const sampleVideoFrames = async (
   const height = Math.ceil(video.height * scale);
   const intervalSeconds = video.durationMs / 1000 / MAX_SAMPLE_COUNT;
   const filters = [
-    // A quarter of an interval of slack lets a keyframe just before a sampling time stand for it.
+    // A tolerance of a quarter interval lets a keyframe just before a sampling time stand for it.
     `select='gte(t-start_t,(selected_n-0.25)*${intervalSeconds})'`,
     ...(video.isHdr ? TONE_MAPPING_FILTERS : []),
     `scale=${width}:${height}:flags=bicubic+full_chroma_int+accurate_rnd`,
