@@ -104,6 +104,7 @@ export const PagedList = <Item,>({
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         onEndReached={() => hasNextPage && fetchNextPage()}
+        onEndReachedThreshold={1}
         refreshControl={
           <RefreshControl
             refreshing={isRefreshing}

@@ -71,6 +71,7 @@ export const CatchList = ({
       windowSize={5}
       keyboardShouldPersistTaps="handled"
       onEndReached={loadMore}
+      onEndReachedThreshold={1}
       refreshControl={refreshControl}
     />
   );

@@ -115,6 +115,7 @@ export const CatchPicker = ({header}: CatchPickerProps) => {
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       onEndReached={choices.loadMore}
+      onEndReachedThreshold={1}
     />
   );
 };
