@@ -21,7 +21,7 @@ const STEPS = [
 ];
 
 const useStyles = createStylesHook(colors => ({
-  steps: {flexDirection: 'row', flexWrap: 'wrap', gap: 4},
+  steps: {flexDirection: 'row', flexWrap: 'wrap', gap: 12},
   step: {flexGrow: 1, gap: 4},
   illustration: {aspectRatio: 4 / 3, backgroundColor: colors.surface},
   number: {
