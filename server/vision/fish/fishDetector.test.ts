@@ -52,15 +52,13 @@ test.each([50, 180, 270])(
 
 test('finds a fish that spans a fifth of the frame', async () => {
   const fish = await detectInEditedImage(photo =>
-    photo
-      .resize(512)
-      .extend({
-        left: 1100,
-        right: 240,
-        top: 100,
-        bottom: 900,
-        background: 'slategray',
-      }),
+    photo.resize(512).extend({
+      left: 1100,
+      right: 240,
+      top: 100,
+      bottom: 900,
+      background: 'slategray',
+    }),
   );
 
   expect(
