@@ -2,6 +2,11 @@ import {defineMessages} from '../i18n/defineMessages';
 
 export const messages = defineMessages({
   errorTitle: {id: 'components.errorTitle', defaultMessage: 'That didn’t load'},
+  showMore: {id: 'components.showMore', defaultMessage: 'Show more'},
+  stale: {
+    id: 'components.stale',
+    defaultMessage: 'Can’t refresh. This may be out of date.',
+  },
   removeItem: {id: 'components.removeItem', defaultMessage: 'Remove {name}'},
   clearSearch: {id: 'components.clearSearch', defaultMessage: 'Clear search'},
   searchSpecies: {

@@ -1,7 +1,8 @@
 import {Screen} from '../../components/Screen';
+import {UnloadedState} from '../../components/states/UnloadedState';
 import {Text} from '../../components/Text';
 import {useRouteParams} from '../../navigation/hooks';
-import {UnloadedState} from '../contests/UnloadedState';
+import {contestErrorMessages} from '../contests/errorMessages';
 import {useContest} from '../contests/useContest';
 import {ContestRules} from './ContestRules';
 import {ExitButton} from './ExitButton';
@@ -14,7 +15,11 @@ export const ContestDetails = () => {
   if (!contest) {
     return (
       <Screen>
-        <UnloadedState error={error} onRetry={refetch} />
+        <UnloadedState
+          error={error}
+          errorMessages={contestErrorMessages}
+          onRetry={refetch}
+        />
       </Screen>
     );
   }

@@ -1,8 +1,9 @@
 import {useIntl} from 'react-intl';
 import {Screen} from '../../components/Screen';
+import {UnloadedState} from '../../components/states/UnloadedState';
 import {useRouteParams} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
-import {UnloadedState} from '../contests/UnloadedState';
+import {contestErrorMessages} from '../contests/errorMessages';
 import {useContest} from '../contests/useContest';
 import {ContestForm} from './ContestForm';
 import {messages} from './messages';
@@ -21,7 +22,11 @@ const SavedContestEditor = ({contestId}: SavedContestEditorProps) => {
         <ContestForm savedContest={details} />
       ) : (
         <Screen>
-          <UnloadedState error={error} onRetry={refetch} />
+          <UnloadedState
+            error={error}
+            errorMessages={contestErrorMessages}
+            onRetry={refetch}
+          />
         </Screen>
       )}
     </>

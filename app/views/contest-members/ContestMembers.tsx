@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {contestsApi} from '../../api/contestsApi';
 import {useConfirm} from '../../components/dialogs/ConfirmProvider';
 import {SearchInput} from '../../components/forms/SearchInput';
+import {PagedList} from '../../components/PagedList';
 import {RemovableRow} from '../../components/rows/RemovableRow';
 import {Screen} from '../../components/Screen';
 import {PAGE_MARGIN} from '../../helpers/theme';
@@ -14,7 +15,6 @@ import {commonMessages} from '../../i18n/commonMessages';
 import {useRouteParams} from '../../navigation/hooks';
 import {contestErrorMessages} from '../contests/errorMessages';
 import {NoMatches} from '../contests/NoMatches';
-import {PagedList} from '../contests/PagedList';
 import {useSearchText} from '../contests/useSearchText';
 import {messages} from './messages';
 
@@ -82,6 +82,7 @@ export const ContestMembers = () => {
       />
       <PagedList
         query={query}
+        errorMessages={contestErrorMessages}
         getKey={getAnglerId}
         renderItem={renderMember}
         initialItemCount={12}

@@ -6,14 +6,15 @@ import {
 import {useIntl} from 'react-intl';
 import {FlatList, StyleSheet} from 'react-native';
 import {EmptyState} from '../../components/states/EmptyState';
+import {UnloadedState} from '../../components/states/UnloadedState';
 import {useBottomPadding} from '../../helpers/useBottomPadding';
 import {useSyncRefreshControl} from '../../helpers/useSyncRefreshControl';
 import {useAccountContext, useSyncStatus} from '../../session/hooks';
 import type {QueryResult} from '../../session/useObservable';
 import {ContestRow} from './ContestRow';
+import {contestErrorMessages} from './errorMessages';
 import {messages} from './messages';
 import {PodiumIllustration} from './PodiumIllustration';
-import {UnloadedState} from './UnloadedState';
 import {useNowMs} from './useNowMs';
 
 const PHASE_ORDER: ContestPhase[] = [
@@ -67,7 +68,13 @@ export const OwnContests = ({contestRole, query}: OwnContestsProps) => {
   const {data: contests, error, retry} = query;
 
   if (!contests) {
-    return <UnloadedState error={error} onRetry={retry} />;
+    return (
+      <UnloadedState
+        error={error}
+        errorMessages={contestErrorMessages}
+        onRetry={retry}
+      />
+    );
   }
   const emptyState = hasDownloaded ? (
     <EmptyState
@@ -76,7 +83,11 @@ export const OwnContests = ({contestRole, query}: OwnContestsProps) => {
       message={intl.formatMessage(EMPTY_MESSAGES[contestRole].message)}
     />
   ) : (
-    <UnloadedState error={lastFailure} onRetry={sync.syncNow} />
+    <UnloadedState
+      error={lastFailure}
+      errorMessages={contestErrorMessages}
+      onRetry={sync.syncNow}
+    />
   );
   return (
     <FlatList

@@ -2,12 +2,13 @@ import type {ContestDetails} from '@tailspan/core/contests/contest';
 import {useIntl} from 'react-intl';
 import {contestsApi} from '../../api/contestsApi';
 import {SearchInput} from '../../components/forms/SearchInput';
+import {PagedList} from '../../components/PagedList';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {ContestRow} from './ContestRow';
+import {contestErrorMessages} from './errorMessages';
 import {messages} from './messages';
 import {NoMatches} from './NoMatches';
-import {PagedList} from './PagedList';
 import {useNowMs} from './useNowMs';
 import {useSearchText} from './useSearchText';
 
@@ -36,6 +37,7 @@ export const PublicContests = () => {
       />
       <PagedList
         query={query}
+        errorMessages={contestErrorMessages}
         getKey={getContestId}
         renderItem={contest => (
           <ContestRow

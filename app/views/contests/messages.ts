@@ -39,11 +39,6 @@ export const messages = defineMessages({
     id: 'contests.noMatchesMessage',
     defaultMessage: 'Check the spelling, or try a shorter name.',
   },
-  showMore: {id: 'contests.showMore', defaultMessage: 'Show more'},
-  stale: {
-    id: 'contests.stale',
-    defaultMessage: 'Can’t refresh. This may be out of date.',
-  },
   upcoming: {id: 'contests.upcoming', defaultMessage: 'Upcoming'},
   open: {id: 'contests.open', defaultMessage: 'Live'},
   lateUploads: {id: 'contests.lateUploads', defaultMessage: 'Late uploads'},

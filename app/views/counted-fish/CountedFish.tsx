@@ -6,13 +6,14 @@ import {contestsApi} from '../../api/contestsApi';
 import {Figure} from '../../components/Figure';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {UnloadedState} from '../../components/states/UnloadedState';
 import {PAGE_MARGIN} from '../../helpers/theme';
 import {useBottomPadding} from '../../helpers/useBottomPadding';
 import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {useRouteParams} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
 import {useAccountContext} from '../../session/hooks';
-import {UnloadedState} from '../contests/UnloadedState';
+import {contestErrorMessages} from '../contests/errorMessages';
 import {useContest} from '../contests/useContest';
 import {useContestFormat} from '../contests/useContestFormat';
 import {FollowButton} from '../follows/FollowButton';
@@ -56,7 +57,11 @@ export const CountedFish = () => {
     return (
       <Screen>
         <TopBar title={displayName} />
-        <UnloadedState error={error} onRetry={refetch} />
+        <UnloadedState
+          error={error}
+          errorMessages={contestErrorMessages}
+          onRetry={refetch}
+        />
       </Screen>
     );
   }

@@ -2,11 +2,12 @@ import type {FlaggedEntry} from '@tailspan/core/contests/entry';
 import {useIntl} from 'react-intl';
 import {contestsApi} from '../../api/contestsApi';
 import {Banner} from '../../components/Banner';
+import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
 import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {useRouteParams} from '../../navigation/hooks';
-import {PagedList} from '../contests/PagedList';
+import {contestErrorMessages} from '../contests/errorMessages';
 import {FlaggedEntryItem} from './FlaggedEntryItem';
 import {messages} from './messages';
 
@@ -23,6 +24,7 @@ export const FlaggedEntries = () => {
     <Screen scrollable={false}>
       <PagedList
         query={query}
+        errorMessages={contestErrorMessages}
         getKey={getEntryKey}
         renderItem={entry => (
           <FlaggedEntryItem contestId={contestId} entry={entry} />

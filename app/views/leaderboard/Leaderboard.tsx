@@ -7,16 +7,17 @@ import {useIntl} from 'react-intl';
 import {contestsApi} from '../../api/contestsApi';
 import {Banner} from '../../components/Banner';
 import {IconButton} from '../../components/IconButton';
+import {PagedList} from '../../components/PagedList';
 import {Screen} from '../../components/Screen';
 import {EmptyState} from '../../components/states/EmptyState';
+import {UnloadedState} from '../../components/states/UnloadedState';
 import {useIsScreenVisible} from '../../helpers/useIsScreenVisible';
 import {useRefetchWhenVisible} from '../../helpers/useRefetchWhenVisible';
 import {useAppNavigation, useRouteParams} from '../../navigation/hooks';
 import {TopBar} from '../../navigation/TopBar';
 import {useAccountContext} from '../../session/hooks';
 import {messages as detailsMessages} from '../contest-details/messages';
-import {PagedList} from '../contests/PagedList';
-import {UnloadedState} from '../contests/UnloadedState';
+import {contestErrorMessages} from '../contests/errorMessages';
 import {useContest} from '../contests/useContest';
 import {useNowMs} from '../contests/useNowMs';
 import {JoinButton} from './JoinButton';
@@ -47,7 +48,11 @@ export const Leaderboard = () => {
   if (!contest) {
     return (
       <Screen>
-        <UnloadedState error={error} onRetry={refetch} />
+        <UnloadedState
+          error={error}
+          errorMessages={contestErrorMessages}
+          onRetry={refetch}
+        />
       </Screen>
     );
   }
@@ -136,6 +141,7 @@ export const Leaderboard = () => {
       </TopBar>
       <PagedList
         query={query}
+        errorMessages={contestErrorMessages}
         getKey={getAnglerId}
         renderItem={renderRow}
         initialItemCount={11}

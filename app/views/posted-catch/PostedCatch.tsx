@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {postsApi} from '../../api/postsApi';
 import {ZoomablePicture} from '../../components/pictures/ZoomablePicture';
 import {Screen} from '../../components/Screen';
+import {UnloadedState} from '../../components/states/UnloadedState';
 import {PAGE_MARGIN} from '../../helpers/theme';
 import {useSpeciesName} from '../../helpers/useSpeciesName';
 import {useUnitFormat} from '../../helpers/useUnitFormat';
@@ -11,7 +12,6 @@ import {TopBar} from '../../navigation/TopBar';
 import {MeasurementOverlay} from '../catch-review/MeasurementOverlay';
 import {Measurements} from '../catch-review/Measurements';
 import {messages as reviewMessages} from '../catch-review/messages';
-import {UnloadedState} from '../contests/UnloadedState';
 
 const styles = StyleSheet.create({
   figures: {padding: PAGE_MARGIN},

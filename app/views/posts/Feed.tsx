@@ -1,8 +1,8 @@
 import type {Post} from '@tailspan/core/posts/post';
 import {type ReactElement, useCallback, useState} from 'react';
 import type {ViewToken} from 'react-native';
+import {PagedList} from '../../components/PagedList';
 import {useIsScreenVisible} from '../../helpers/useIsScreenVisible';
-import {PagedList} from '../contests/PagedList';
 import {RequestsRow} from '../follows/RequestsRow';
 import {PostItem} from './PostItem';
 import {useFeedQuery} from './useFeedQuery';

@@ -7,14 +7,15 @@ import {
   RefreshControl,
   StyleSheet,
 } from 'react-native';
-import {Banner} from '../../components/Banner';
-import {Button} from '../../components/Button';
-import {useColors} from '../../helpers/theme';
-import {useAsyncAction} from '../../helpers/useAsyncAction';
-import {useBottomPadding} from '../../helpers/useBottomPadding';
-import {commonMessages} from '../../i18n/commonMessages';
+import {useColors} from '../helpers/theme';
+import {useAsyncAction} from '../helpers/useAsyncAction';
+import {useBottomPadding} from '../helpers/useBottomPadding';
+import type {ErrorMessages} from '../helpers/useErrorFormat';
+import {commonMessages} from '../i18n/commonMessages';
+import {Banner} from './Banner';
+import {Button} from './Button';
 import {messages} from './messages';
-import {UnloadedState} from './UnloadedState';
+import {UnloadedState} from './states/UnloadedState';
 
 const styles = StyleSheet.create({
   content: {flexGrow: 1},
@@ -41,6 +42,7 @@ interface PagedListProps<Item> extends Pick<
   /** How many items fill a screen. */
   initialItemCount: number;
   emptyState: ReactElement;
+  errorMessages?: ErrorMessages;
   header?: ReactNode;
 }
 
@@ -51,6 +53,7 @@ export const PagedList = <Item,>({
   renderItem,
   initialItemCount,
   emptyState,
+  errorMessages,
   header,
   ...viewabilityProps
 }: PagedListProps<Item>) => {
@@ -86,7 +89,15 @@ export const PagedList = <Item,>({
         renderItem={({item}) => renderItem(item)}
         ListHeaderComponent={<>{header}</>}
         ListEmptyComponent={
-          data ? emptyState : <UnloadedState error={error} onRetry={refresh} />
+          data ? (
+            emptyState
+          ) : (
+            <UnloadedState
+              error={error}
+              errorMessages={errorMessages}
+              onRetry={refresh}
+            />
+          )
         }
         ListFooterComponent={
           hasNextPage ? (
