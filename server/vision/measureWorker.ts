@@ -1,18 +1,9 @@
-import {workerData} from 'piscina';
-import type {VisionModels} from './analyzeMedia';
+// The entry point of a child process of createMeasurerPool. Its argument is the inference thread count.
 import {loadVisionModels} from './loadVisionModels';
 import {measureMedia} from './measureMedia';
-import type {MeasureRequest, MeasureResult} from './measurer';
+import {serveMeasureRequests} from './serveMeasureRequests';
 
-let models: Promise<VisionModels> | undefined;
-
-const getModels = (): Promise<VisionModels> =>
-  (models ??= loadVisionModels(workerData));
-
-export const preloadModels = async (): Promise<void> => {
-  await getModels();
-};
-
-export const measure = async (
-  request: MeasureRequest,
-): Promise<MeasureResult> => measureMedia(await getModels(), request);
+serveMeasureRequests(async () => {
+  const models = await loadVisionModels({threadCount: Number(process.argv[2])});
+  return request => measureMedia(models, request);
+});

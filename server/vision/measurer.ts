@@ -40,8 +40,18 @@ export interface MeasurementFailure {
 
 export type MeasureResult = Measurement | MeasurementFailure;
 
+/** A worker died, timed out or threw while it was measuring a file, so that file may be the cause. */
+export class MeasuringCrashError extends Error {
+  constructor(cause: Error) {
+    super(cause.message, {cause});
+    this.name = 'MeasuringCrashError';
+    // The log holds an error's stack frames but not its cause.
+    this.stack = cause.stack;
+  }
+}
+
 export interface Measurer {
-  /** Rejects only for a fault of the server, such as a crashed worker; bad media resolves as a failure. */
+  /** Bad media resolves as a failure. Any rejection other than a MeasuringCrashError is a fault of the server. */
   measure(request: MeasureRequest): Promise<MeasureResult>;
   close(): Promise<void>;
 }

@@ -20,7 +20,7 @@ test.each([
 ])('%s that ffmpeg lacks is the server’s fault', async (_name, options) => {
   await expect(
     runFfmpegProgram('ffmpeg', [...ENDLESS_INPUT, ...options, ...RAW_OUTPUT]),
-  ).rejects.toHaveProperty('name', 'Error');
+  ).rejects.toHaveProperty('name', 'FfmpegUnavailableError');
 });
 
 test('SIGTERM is the server’s fault', async () => {
@@ -31,5 +31,5 @@ test('SIGTERM is the server’s fault', async () => {
 
   child.kill('SIGTERM');
 
-  await expect(output).rejects.toHaveProperty('name', 'Error');
+  await expect(output).rejects.toHaveProperty('name', 'FfmpegUnavailableError');
 });

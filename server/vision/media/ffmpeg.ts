@@ -20,11 +20,28 @@ export const getInputArguments = (filePath: string): string[] => [
   ...['-i', `file:${path.resolve(filePath)}`],
 ];
 
-/** A missing program, a timeout and a fatal signal have no exit code. */
-const isFileFault = ({code}: ExecFileException, stderr: Buffer): boolean =>
-  typeof code === 'number' &&
-  code !== INTERRUPTED_EXIT_CODE &&
-  !INSTALLATION_FAULT_PATTERN.test(stderr.toString());
+/** ffmpeg lacks an option or a filter, or a shutdown interrupted it. The file is not the cause. */
+export class FfmpegUnavailableError extends Error {
+  constructor(cause: ExecFileException) {
+    super(cause.message, {cause});
+    this.name = 'FfmpegUnavailableError';
+  }
+}
+
+const classifyError = (error: ExecFileException, stderr: Buffer): Error => {
+  if (
+    error.code === INTERRUPTED_EXIT_CODE ||
+    INSTALLATION_FAULT_PATTERN.test(stderr.toString())
+  ) {
+    return new FfmpegUnavailableError(error);
+  }
+  // A missing program, a timeout and a fatal signal have no exit code.
+  return typeof error.code === 'number'
+    ? new MediaError('unreadable_media', 'The video is damaged.', {
+        cause: error,
+      })
+    : error;
+};
 
 /** Resolves with stdout. Rejects with a MediaError, which fails the catch, only for a fault of the file. */
 export const runFfmpegProgram = (
@@ -41,18 +58,7 @@ export const runFfmpegProgram = (
         killSignal: 'SIGKILL',
         maxBuffer: MAX_OUTPUT_BYTES,
       },
-      (error, stdout, stderr) => {
-        if (!error) {
-          resolve(stdout);
-        } else if (isFileFault(error, stderr)) {
-          reject(
-            new MediaError('unreadable_media', 'The video is damaged.', {
-              cause: error,
-            }),
-          );
-        } else {
-          reject(error);
-        }
-      },
+      (error, stdout, stderr) =>
+        error ? reject(classifyError(error, stderr)) : resolve(stdout),
     );
   });
