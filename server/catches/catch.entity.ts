@@ -23,6 +23,10 @@ export class CatchEntity {
   @Column('text', {nullable: true})
   failReason!: FailReason | null;
 
+  /** How many measurements of this catch ended in a MeasuringCrashError. */
+  @Column('smallint', {default: 0})
+  measuringCrashCount!: number;
+
   @Column('text')
   mediaType!: MediaType;
 

@@ -1,6 +1,6 @@
 import {createWriteStream} from 'node:fs';
 import {pipeline} from 'node:stream/promises';
-import {Inject, Injectable, type OnModuleInit} from '@nestjs/common';
+import {Inject, Injectable, Logger, type OnModuleInit} from '@nestjs/common';
 import {
   getFailedFields,
   getMeasuredFields,
@@ -8,11 +8,17 @@ import {
 import {DataSource, type EntityManager} from 'typeorm';
 import {enqueueJob} from '../jobs/jobQueue';
 import {JobRunnerService} from '../jobs/jobRunner.service';
+import {describeError} from '../logging/describeError';
 import {MediaStore} from '../media/mediaStore';
 import {TemporaryFilesService} from '../media/temporaryFiles.service';
 import {findGirthRatios} from '../species/speciesQueries';
 import {lockUsers} from '../sync/changeLog';
-import type {Measurement, Measurer, MeasureResult} from '../vision/measurer';
+import {
+  type Measurement,
+  type Measurer,
+  type MeasureResult,
+  MeasuringCrashError,
+} from '../vision/measurer';
 import {CatchEntity} from './catch.entity';
 import {updateCatch} from './catchQueries';
 import {MediaRemovalService} from './mediaRemoval.service';
@@ -24,12 +30,17 @@ const MEASURE_JOB = 'measure_catch';
 
 const LOWEST_PRIORITY = 1000;
 
+/** One crash may have another cause, such as a lack of memory; this many are attributed to the file. */
+const MAX_CRASH_COUNT = 3;
+
 interface MeasurePayload {
   mediaId: string;
 }
 
 @Injectable()
 export class MeasuringService implements OnModuleInit {
+  private readonly logger = new Logger(MeasuringService.name);
+
   constructor(
     @Inject(MEASURER) private readonly measurer: Measurer,
     private readonly dataSource: DataSource,
@@ -66,7 +77,7 @@ export class MeasuringService implements OnModuleInit {
     });
   }
 
-  /** Only the measurer's verdict on the file fails a catch. Any error is the server's, and retries the job. */
+  /** Only a fault of the file fails a catch. Any other error retries the job. */
   private async measureCatch(mediaId: string): Promise<void> {
     const row = await this.findUnmeasuredCatch(
       this.dataSource.manager,
@@ -75,7 +86,9 @@ export class MeasuringService implements OnModuleInit {
     if (!row) {
       return;
     }
-    const result = await this.measureOriginal(mediaId, row);
+    const result = await this.measureOriginal(mediaId, row).catch(error =>
+      this.convertRepeatedCrash(row, error),
+    );
     if (result.status === 'measured') {
       for (const variant of ['picture', 'overlay', 'thumbnail'] as const) {
         await this.store.writeBytes({mediaId, variant}, result.images[variant]);
@@ -102,6 +115,30 @@ export class MeasuringService implements OnModuleInit {
       );
       return this.measurer.measure({filePath, markerModel, markerSizeMm});
     });
+  }
+
+  /** Counts crashes apart from the job's attempts, which outages raise too. Rethrows until MAX_CRASH_COUNT. */
+  private async convertRepeatedCrash(
+    {id, measuringCrashCount}: CatchEntity,
+    error: unknown,
+  ): Promise<MeasureResult> {
+    if (!(error instanceof MeasuringCrashError)) {
+      throw error;
+    }
+    const crashCount = measuringCrashCount + 1;
+    await this.dataSource.manager.update(
+      CatchEntity,
+      {id},
+      {measuringCrashCount: crashCount},
+    );
+    if (crashCount < MAX_CRASH_COUNT) {
+      throw error;
+    }
+    this.logger.error({
+      msg: `A catch failed after ${crashCount} measuring crashes`,
+      error: describeError(error),
+    });
+    return {status: 'failed', failReason: 'unreadable_media'};
   }
 
   /** Reads the row again under the lock: it may have been edited, deleted, or measured by another run. */

@@ -8,19 +8,22 @@ import {
 import {signInAngler, type TestAngler} from '../../dev/server/testAngler';
 import {waitUntil} from '../../dev/server/waitUntil';
 import {MediaStore} from '../media/mediaStore';
+import {MeasuringCrashError} from '../vision/measurer';
+
+const CRASH = new MeasuringCrashError(new Error('Simulated worker crash'));
 
 /** Holds each measurement while isPaused, and records the lengths in the order measured. */
 class ControlledMeasurer extends CannedMeasurer {
   isPaused = false;
-  isCrashing = false;
+  error: Error | null = null;
   lengths: number[] = [];
 
   async measure(request) {
     const result: any = await super.measure(request);
     this.lengths.push(result.lengthMm);
     await waitUntil(() => !this.isPaused);
-    if (this.isCrashing) {
-      throw new Error('Simulated worker crash');
+    if (this.error) {
+      throw this.error;
     }
     return result;
   }
@@ -39,6 +42,7 @@ beforeAll(async () => {
 });
 
 beforeEach(() => {
+  measurer.error = null;
   measurer.lengths = [];
 });
 
@@ -59,11 +63,17 @@ const finishMeasurements = async () => {
   await waitForJobs(server);
 };
 
-const uploadIntoCrash = async () => {
-  measurer.isCrashing = true;
+const uploadWithError = async (error: Error) => {
+  measurer.error = error;
   const fish = await angler.uploadCatch();
   await waitForJobs(server);
   return fish;
+};
+
+const retryJobs = async (retryCount: number) => {
+  for (let index = 0; index < retryCount; index++) {
+    await runDelayedJobs(server);
+  }
 };
 
 test('a slow result is answered as measuring, and can then be polled', async () => {
@@ -123,10 +133,30 @@ test('one angler’s backlog does not block another’s catch', async () => {
   expect(measurer.lengths).toEqual([500, 900, 501, 502]);
 });
 
-test('a crashed measurement is retried', async () => {
-  const {id} = await uploadIntoCrash();
-  measurer.isCrashing = false;
-  await runDelayedJobs(server);
+test('a measurement that crashes twice is retried', async () => {
+  const {id} = await uploadWithError(CRASH);
+  await retryJobs(1);
+  measurer.error = null;
+  await retryJobs(1);
+  expect((await getCatch(id)).status).toBe('measured');
+});
+
+test('the third crash fails the catch and removes its file', async () => {
+  const filesBefore = await listFiles(server.mediaDirectory);
+  const {id} = await uploadWithError(CRASH);
+  await retryJobs(2);
+  expect(await getCatch(id)).toMatchObject({
+    status: 'failed',
+    failReason: 'unreadable_media',
+  });
+  expect(await listFiles(server.mediaDirectory)).toEqual(filesBefore);
+});
+
+test('a worker that cannot start never fails a catch', async () => {
+  const {id} = await uploadWithError(new Error('Simulated missing model'));
+  await retryJobs(4);
+  measurer.error = null;
+  await retryJobs(1);
   expect((await getCatch(id)).status).toBe('measured');
 });
 
@@ -149,6 +179,16 @@ describe('after a hundred attempts during an outage of the store', () => {
     const {id} = await runDuringOutage('openReadStream', () =>
       angler.uploadCatch(),
     );
+    expect((await getCatch(id)).status).toBe('measured');
+  });
+
+  test('one crash does not fail the catch', async () => {
+    measurer.error = CRASH;
+    const {id} = await runDuringOutage('openReadStream', () =>
+      angler.uploadCatch(),
+    );
+    measurer.error = null;
+    await retryJobs(1);
     expect((await getCatch(id)).status).toBe('measured');
   });
 
