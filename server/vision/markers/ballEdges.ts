@@ -18,6 +18,9 @@ const LEVEL_OFFSET = 10;
 const HALF_RANK_STEPS = 3;
 const MIN_PEAK_FRACTION = 0.4;
 
+export const getProfileStepPx = ({radius}: Ellipse): number =>
+  Math.max(0.5, radius / 80);
+
 /** Averages three neighbouring points along the rim, against noise and a tennis ball's fuzz. */
 const sampleArc = (
   image: RgbImage,
@@ -45,10 +48,7 @@ const getShadingDivisor = ([red, green, blue]: Color): number =>
     Math.sqrt(0.299 * red + 0.587 * green + 0.114 * blue + LEVEL_OFFSET),
   );
 
-/**
- * Discounts brightness, so that a ball's own shading does not pull its edge inward.
- * Chroma stays linear, so a codec's blurring of it does not move the edge either.
- */
+/** Discounts brightness, so that a ball's own shading pulls its edge inward less. */
 const getColorDistance = (left: Color, right: Color): number => {
   const leftDivisor = getShadingDivisor(left);
   const rightDivisor = getShadingDivisor(right);
@@ -100,7 +100,7 @@ export const findRimPoints = (
   model: BallModel,
   ellipse: Ellipse,
 ): Point[] => {
-  const step = Math.max(0.5, ellipse.radius / 80);
+  const step = getProfileStepPx(ellipse);
   return listAngles(RIM_RAY_COUNT).flatMap(angle => {
     const radius = getRadiusAt(ellipse, angle);
     const colors = Array.from(

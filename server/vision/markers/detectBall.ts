@@ -8,6 +8,7 @@ import {type Circle, findBallCandidates, MIN_RADIUS_PX} from './ballCandidates';
 import {getSaturation, scoreBallColor} from './ballColor';
 import {measureRimBlurPx} from './ballEdges';
 import {type BallOutline, fitBallOutline} from './ballOutline';
+import {refineBallSize} from './ballSize';
 import {
   getMinorRadius,
   getPolarPoint,
@@ -104,12 +105,13 @@ export const detectBall = async (
   diameterMm: number,
 ): Promise<MarkerDetection | null> => {
   // Of several, the largest gives the shortest fish, so a float or a distant ball cannot inflate a length.
-  const ball = (await findBalls(image, model))
+  const largest = (await findBalls(image, model))
     .sort((left, right) => right.radius - left.radius)
     .at(0);
-  if (!ball) {
+  if (!largest) {
     return null;
   }
+  const ball = refineBallSize(image, model, largest);
   const sizePx = 2 * getMinorRadius(ball);
   const blurPx = measureRimBlurPx(image, ball);
   const mmPerPixel = diameterMm / sizePx;
@@ -124,7 +126,7 @@ export const detectBall = async (
       Math.hypot(
         (BLUR_TOLERANCE * blurPx) / sizePx,
         HIDDEN_RIM_TOLERANCE *
-          Math.max(0, CLEAR_RIM_COVERAGE - ball.rimCoverage),
+          Math.max(0, CLEAR_RIM_COVERAGE - largest.rimCoverage),
         (TILT_TOLERANCE_RADIANS * getDistance(ball.centre, pixel)) /
           getNominalFocalLengthPx(image),
       ),

@@ -12,6 +12,11 @@ export interface Ellipse {
   stretch: Point;
 }
 
+interface WeightedPoint extends Point {
+  /** Multiplies the point's error in a fit; the default is 1. */
+  weight?: number;
+}
+
 /** Covers a cropped picture, lens distortion and a ball that is not quite round. */
 const MIN_STRETCH_DEVIATION = 0.02;
 const MIN_EDGE_DEVIATION_PX = 0.12;
@@ -69,11 +74,13 @@ export const predictSphereStretch = (
 /** One robust Gauss-Newton step. expectedStretch decides the shape only where the points leave it open. */
 export const refineEllipse = (
   ellipse: Ellipse,
-  points: Point[],
+  points: WeightedPoint[],
   expectedStretch: Point,
+  minDeviationPx = MIN_EDGE_DEVIATION_PX,
 ): Ellipse => {
   const {centre, radius, stretch} = ellipse;
   const equations = points.map(point => {
+    const {weight = 1} = point;
     const angle = getAngle(centre, point);
     return {
       coefficients: [
@@ -82,8 +89,8 @@ export const refineEllipse = (
         1,
         (radius / 2) * Math.cos(2 * angle),
         (radius / 2) * Math.sin(2 * angle),
-      ],
-      value: getRadialError(ellipse, point),
+      ].map(coefficient => weight * coefficient),
+      value: weight * getRadialError(ellipse, point),
     };
   });
   const freePrior = {mean: 0, deviation: radius};
@@ -99,7 +106,7 @@ export const refineEllipse = (
       {mean: expectedStretch.y - stretch.y, deviation},
     ],
     initialParameters: [0, 0, 0, 0, 0],
-    minDeviation: MIN_EDGE_DEVIATION_PX,
+    minDeviation: minDeviationPx,
     correlationCount: points.length / INDEPENDENT_ARC_COUNT,
   });
   return {
