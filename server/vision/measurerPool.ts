@@ -45,10 +45,10 @@ export const createMeasurerPool = ({
       serialization: 'advanced',
       // A separate process group does not receive Ctrl+C, so running jobs can finish.
       detached: true,
-      // A worker does not inherit the TypeScript loader.
+      // A worker inherits neither the TypeScript loader nor the export condition that selects the built core package.
       execArgv: workerPath.endsWith('.ts')
         ? ['--require', '@swc-node/register']
-        : [],
+        : ['--conditions=compiled'],
       // By default glibc keeps freed pictures in an arena for each thread, which doubles the resident size.
       env: {MALLOC_ARENA_MAX: '2', ...process.env},
     },
