@@ -14,7 +14,8 @@ const MIN_KEYFRAME_COUNT = 3;
 
 /** Maps HLG or PQ to standard range, with HDR's reference white of 203 nits as white. */
 const TONE_MAPPING_FILTERS = [
-  'zscale=transfer=linear:npl=203',
+  // The default filter, bilinear, blurs chroma as it upsamples it.
+  'zscale=transfer=linear:npl=203:filter=spline36',
   'format=gbrpf32le',
   'zscale=primaries=bt709',
   'tonemap=mobius:desat=0',
