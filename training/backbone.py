@@ -1,27 +1,10 @@
-"""MobileNetV2 with the weights that Google publishes in its @mediapipe/objectron package.
+"""MobileNetV2's feature extractor, with batch normalization folded into the convolutions."""
 
-The package (Apache-2.0) holds an SSD detector trained on Open Images V4, as a TFLite flatbuffer
-with batch normalization folded into the convolutions. This module reads its feature extractor.
-"""
-
-import hashlib
-import os
-import subprocess
-import tarfile
-from pathlib import Path
-
-import numpy as np
-import tflite
 import torch
 from torch import nn
 from torch.nn import functional
 
-PACKAGE_SPECIFIER = "@mediapipe/objectron@0.4.1675468480"
-PACKAGE_FILE_NAME = "mediapipe-objectron-0.4.1675468480.tgz"
-PACKAGE_SHA256 = "fc3e37b326b05e8f596099c90b3e0931b05a56cd3160b9ac450b621794bac94c"
-ASSETS_MEMBER = "package/objectron_solution_packed_assets.data"
-# The label map precedes the flatbuffer in ASSETS_MEMBER.
-FLATBUFFER_OFFSET = 184
+from pretrained import read_convolution_parameters
 
 # One list per stage, of (expansion ratio, output channels, stride) per block.
 STAGE_BLOCKS = [
@@ -33,7 +16,6 @@ STAGE_BLOCKS = [
 ]
 STAGE_CHANNELS = (16, 24, 32, 96, 320)
 STAGE_STRIDES = (2, 4, 8, 16, 32)
-EMBEDDING_CHANNELS = 1280
 # Weight decay drove some channels to zero during pretraining.
 ZERO_WEIGHT_THRESHOLD = 1e-3
 
@@ -92,8 +74,7 @@ class InvertedResidual(nn.Module):
 class MobileNetV2(nn.Module):
     """Maps RGB images (NCHW, in [-1, 1]) to a list of feature maps at STAGE_STRIDES.
 
-    A classifier applies `embedding` to the last map. Image sizes of 32n + 1 are the fastest,
-    because they need no asymmetric padding.
+    Image sizes of 32n + 1 are the fastest, because they need no asymmetric padding.
     """
 
     def __init__(self):
@@ -107,7 +88,6 @@ class MobileNetV2(nn.Module):
                 blocks.append(InvertedResidual(in_channels, expansion_ratio, out_channels, stride))
                 in_channels = out_channels
             self.stages.append(nn.Sequential(*blocks))
-        self.embedding = nn.Sequential(PointwiseConv2d(in_channels, EMBEDDING_CHANNELS), nn.ReLU6())
 
     def forward(self, images):
         features = self.stem(images)
@@ -138,54 +118,10 @@ class MobileNetV2(nn.Module):
         return groups
 
 
-def get_cache_directory():
-    default_directory = Path.home() / ".cache" / "tailspan-training"
-    return Path(os.environ.get("TAILSPAN_TRAINING_CACHE", default_directory))
-
-
-def download_flatbuffer(cache_directory):
-    package_path = cache_directory / PACKAGE_FILE_NAME
-    if not package_path.exists():
-        print(f"Downloading {PACKAGE_SPECIFIER} (33 MB) to {cache_directory}")
-        cache_directory.mkdir(parents=True, exist_ok=True)
-        command = ["npm", "pack", "--silent", PACKAGE_SPECIFIER]
-        subprocess.run(command, cwd=cache_directory, check=True)
-    actual_sha256 = hashlib.sha256(package_path.read_bytes()).hexdigest()
-    if actual_sha256 != PACKAGE_SHA256:
-        raise ValueError(f"{package_path} has SHA-256 {actual_sha256}, expected {PACKAGE_SHA256}")
-    with tarfile.open(package_path) as archive:
-        return archive.extractfile(ASSETS_MEMBER).read()[FLATBUFFER_OFFSET:]
-
-
-def read_convolution_parameters(flatbuffer):
-    """Yields (weight, bias) in PyTorch's layout for each convolution outside the SSD heads."""
-    model = tflite.Model.GetRootAs(flatbuffer, 0)
-    graph = model.Subgraphs(0)
-    constants_by_tensor_index = {}
-    axis_order_by_opcode = {
-        tflite.BuiltinOperator.CONV_2D: (0, 3, 1, 2),
-        tflite.BuiltinOperator.DEPTHWISE_CONV_2D: (3, 0, 1, 2),
-    }
-    for operator_index in range(graph.OperatorsLength()):
-        operator = graph.Operators(operator_index)
-        opcode = model.OperatorCodes(operator.OpcodeIndex()).BuiltinCode()
-        output_name = graph.Tensors(operator.Outputs(0)).Name().decode()
-        if opcode == tflite.BuiltinOperator.DEQUANTIZE:
-            tensor = graph.Tensors(operator.Inputs(0))
-            values = model.Buffers(tensor.Buffer()).DataAsNumpy().view(np.float16)
-            values = values.astype(np.float32).reshape(tensor.ShapeAsNumpy())
-            constants_by_tensor_index[operator.Outputs(0)] = torch.from_numpy(values)
-        elif opcode in axis_order_by_opcode and not output_name.startswith("BoxPredictor"):
-            weight = constants_by_tensor_index[operator.Inputs(1)]
-            bias = constants_by_tensor_index[operator.Inputs(2)]
-            yield weight.permute(axis_order_by_opcode[opcode]), bias
-
-
-def load_backbone():
-    """Returns the pretrained MobileNetV2, downloading its package on first use."""
+def load_backbone(weights_name):
+    """Returns a MobileNetV2 with the pretrained weights of this name."""
     backbone = MobileNetV2()
     convolutions = [module for module in backbone.modules() if isinstance(module, nn.Conv2d)]
-    parameters = read_convolution_parameters(download_flatbuffer(get_cache_directory()))
-    for convolution, (weight, bias) in zip(convolutions, parameters):
+    for convolution, (weight, bias) in zip(convolutions, read_convolution_parameters(weights_name)):
         convolution.load_state_dict({"weight": weight, "bias": bias})
     return backbone

@@ -23,6 +23,8 @@ class FishAnnotation:
     matte: np.ndarray
     snout: np.ndarray
     tail: np.ndarray
+    # Whether the back is up, once the image is rotated to put the snout left of the tail.
+    is_upright: bool = True
 
 
 def build_axis_transform(snout, tail, length, origin):

@@ -7,7 +7,7 @@ import numpy as np
 
 from fish import drawing
 from fish.annotation import build_axis_transform, transform_points
-from fish.network import MASK, OUTPUT_CHANNEL_COUNT, OUTPUT_STRIDE, POSITION, SNOUT, TAIL
+from fish.network import MASK, OUTPUT_CHANNEL_COUNT, OUTPUT_STRIDE, POSITION, SNOUT, TAIL, UPRIGHT
 
 # (width, height) of the three views that the detector takes of a photo.
 VIEW_SIZES = {"frame": (193, 193), "crop": (289, 161), "endpoint": (161, 193)}
@@ -23,6 +23,8 @@ class Pose:
     length: float
     # Angle in radians between the directions of the head and the tail; never exactly 0.
     curvature: float
+    # Amplitude of an S-shaped bend, in fish lengths.
+    wave_amplitude: float
     # Scale of the fish's depth; negative to mirror it.
     depth_scale: float
 
@@ -41,7 +43,7 @@ class Pose:
         sine, cosine = x * self.curvature, 1 - y * self.curvature
         along = np.arctan2(sine, cosine) / self.curvature
         across = (1 - cv2.magnitude(sine, cosine)) / (self.curvature * self.depth_scale)
-        return cv2.merge([along, across])
+        return cv2.merge([along, across + self.wave_amplitude * np.sin(2 * np.pi * along)])
 
 
 def sample_pose(rng, view):
@@ -63,7 +65,8 @@ def sample_pose(rng, view):
     pose = Pose(
         transform=np.column_stack([rotation @ shear * length, (0, 0)]),
         length=length,
-        curvature=float(rng.choice([-1, 1]) * (0.01 + rng.choice([0.15, 0.15, 1]) * rng.random())),
+        curvature=float(rng.choice([-1, 1]) * (0.01 + rng.choice([0.15, 0.15, 1.1]) * rng.random())),
+        wave_amplitude=float(rng.normal(0, 0.025) * (rng.random() < 0.2)),
         depth_scale=float(rng.choice([-1, 1]) * rng.uniform(0.78, 1.22)),
     )
     pose.transform[:, 2] = anchor - pose.to_pixels(anchor_along, 0)
@@ -186,6 +189,8 @@ def render_fish_sample(rng, annotation, backgrounds, view, is_pasted):
     image, mask, matte = warp_annotation(annotation, pose, coordinate_grid)
     if is_pasted:
         background = jitter_colors(rng, sample_background(rng, backgrounds, size), 0.8)
+        if rng.random() < 0.3:  # A dark tail on a dark ground is the hardest edge to find.
+            background = cv2.convertScaleAbs(background, alpha=rng.uniform(0.3, 0.7))
         add_distractors(rng, background, pose.length)
         image = paste_fish(rng, image, matte, background, pose.length)
     if view != "endpoint" and rng.random() < (0.35 if is_pasted else 0.12):
@@ -198,6 +203,8 @@ def render_fish_sample(rng, annotation, backgrounds, view, is_pasted):
     targets[SNOUT] = render_heatmap(output_shape, pose.to_pixels(-0.5, 0), sigma)
     targets[TAIL] = render_heatmap(output_shape, pose.to_pixels(0.5, 0), sigma)
     targets[POSITION] = np.clip(subsample_array(coordinate_grid)[..., 0] + 0.5, 0, 1)
+    is_flipped = pose.to_pixels(0, 0.1)[1] < pose.to_pixels(0, 0)[1]
+    targets[UPRIGHT] = annotation.is_upright != is_flipped
     if not mask.any():  # A mined false positive, which has no snout or tail either.
         targets[:] = 0
     return simulate_camera(rng, image), targets

@@ -6,9 +6,10 @@ from pathlib import Path
 import torch
 from torch import nn
 
-from fish.network import load_network
+from fish.network import UPRIGHT, load_network
+from onnx_export import export_onnx
 
-OUTPUT_NAMES = ["mask", "snout", "tail", "position"]
+OUTPUT_NAMES = ["mask", "snout", "tail", "position", "upright"]
 
 
 class MirrorAveragedNetwork(nn.Module):
@@ -20,9 +21,11 @@ class MirrorAveragedNetwork(nn.Module):
 
     def forward(self, image):
         channels = image.permute(2, 0, 1)
-        maps = self.network(torch.stack([channels, channels.flip(1)])).sigmoid()
-        mean_maps = (maps[0] + maps[1].flip(1)) / 2
-        return tuple(mean_maps[index] for index in range(len(OUTPUT_NAMES)))
+        outputs = self.network(torch.stack([channels, channels.flip(1)])).sigmoid()
+        maps, mirrored_maps = outputs[0], outputs[1].flip(1)
+        mean_maps = (maps + mirrored_maps) / 2
+        upright_map = (maps[UPRIGHT] + 1 - mirrored_maps[UPRIGHT]) / 2
+        return *(mean_maps[index] for index in range(UPRIGHT)), upright_map
 
 
 def main():
@@ -32,15 +35,12 @@ def main():
     arguments = parser.parse_args()
 
     dynamic_axes = {name: {0: "map_height", 1: "map_width"} for name in OUTPUT_NAMES}
-    torch.onnx.export(
-        MirrorAveragedNetwork(load_network(arguments.checkpoint)).eval(),
-        (torch.zeros(193, 321, 3),),
+    export_onnx(
+        MirrorAveragedNetwork(load_network(arguments.checkpoint)),
+        torch.zeros(193, 321, 3),
         arguments.onnx_file,
-        input_names=["image"],
         output_names=OUTPUT_NAMES,
         dynamic_axes={"image": {0: "height", 1: "width"}, **dynamic_axes},
-        opset_version=17,
-        dynamo=False,
     )
 
 

@@ -7,10 +7,14 @@ from torch.nn import functional
 from backbone import STAGE_CHANNELS, PointwiseConv2d, load_backbone
 
 # Output channels. MASK covers the body and the caudal fin, and no other fin. SNOUT and TAIL are
-# heatmaps. POSITION runs from 0 at the snout to 1 at the tail.
-MASK, SNOUT, TAIL, POSITION = range(4)
-OUTPUT_CHANNEL_COUNT = 4
+# heatmaps. POSITION runs from 0 at the snout to 1 at the tail. UPRIGHT is 1 over a level fish whose
+# back is up, and 0 over one whose belly is.
+MASK, SNOUT, TAIL, POSITION, UPRIGHT = range(5)
+OUTPUT_CHANNEL_COUNT = 5
+DECODER_CHANNEL_COUNT = 4
 OUTPUT_STRIDE = 2
+# Brings the input of the UPRIGHT head to about unit magnitude.
+UPRIGHT_FEATURE_SCALE = 0.2
 
 
 def build_pointwise_layer(in_channels, out_channels):
@@ -48,8 +52,7 @@ class FishNetwork(nn.Module):
 
     def __init__(self):
         super().__init__()
-        self.backbone = load_backbone()
-        del self.backbone.embedding
+        self.backbone = load_backbone("open_images")
         self.bottleneck = build_pointwise_layer(STAGE_CHANNELS[4], 128)
         self.context_layers = nn.ModuleList(
             build_spatial_layer(128, dilation) for dilation in (1, 2)
@@ -61,9 +64,12 @@ class FishNetwork(nn.Module):
                 DecoderStage(48, STAGE_CHANNELS[1], 24),
             ]
         )
-        self.coarse_head = PointwiseConv2d(24, OUTPUT_CHANNEL_COUNT)
+        self.coarse_head = PointwiseConv2d(24, DECODER_CHANNEL_COUNT)
         self.edge_stage = DecoderStage(24, STAGE_CHANNELS[0], 8)
-        self.edge_head = PointwiseConv2d(8, OUTPUT_CHANNEL_COUNT, bias=False)
+        self.edge_head = PointwiseConv2d(8, DECODER_CHANNEL_COUNT, bias=False)
+        self.upright_head = nn.Sequential(
+            nn.Conv2d(96 + STAGE_CHANNELS[3], 32, 3, padding=1), nn.ReLU(), PointwiseConv2d(32, 1)
+        )
         with torch.no_grad():
             self.coarse_head.bias.copy_(torch.tensor([-1.5, -4, -4, 0]))
 
@@ -72,10 +78,15 @@ class FishNetwork(nn.Module):
         features = self.bottleneck(features)
         for layer in self.context_layers:
             features = features + layer(features)
+        stage_outputs = []
         for stage, skip in zip(self.decoder_stages, reversed(skip_features)):
             features = stage(features, skip)
+            stage_outputs.append(features)
         coarse_logits = upsample_features(self.coarse_head(features), edge_features)
-        return coarse_logits + self.edge_head(self.edge_stage(features, edge_features))
+        logits = coarse_logits + self.edge_head(self.edge_stage(features, edge_features))
+        upright_features = torch.cat([stage_outputs[0], skip_features[-1]], dim=1)
+        upright_logits = self.upright_head(UPRIGHT_FEATURE_SCALE * upright_features)
+        return torch.cat([logits, upsample_features(upright_logits, edge_features)], dim=1)
 
 
 def load_network(checkpoint_path):

@@ -20,6 +20,8 @@ from fish.annotation import (
 BODY_INDEXES = [8, 9, 10, 11, 0, 1, 2, 3, 4]
 CAUDAL_FIN_INDEXES = [5, 6, 7]
 SUPERSAMPLING = 4
+# An outline is in the pixels of its photo after reduction to this size.
+MAXIMUM_PHOTO_SIDE = 1000
 
 
 def parse_points(text):
@@ -38,7 +40,7 @@ def rasterize_outline(outline, image_size):
 
 
 def build_angler_annotation(data_directory, row):
-    image = datasets.read_image(data_directory / row["file"])
+    image = datasets.read_image(data_directory / row["file"], MAXIMUM_PHOTO_SIDE)
     outline = parse_points(row["outline"])
     mask = rasterize_outline(outline, image.shape[1::-1])
     snout = outline[0]
@@ -46,7 +48,7 @@ def build_angler_annotation(data_directory, row):
     # A forked fin ends between its tips, and a rounded one at its middle.
     tail = max((first_tip + second_tip) / 2, fin_middle, key=lambda end: cv2.norm(end - snout))
     matte = build_feathered_matte(mask, cv2.norm(tail - snout))
-    return FishAnnotation(image, mask, matte, snout, tail)
+    return FishAnnotation(image, mask, matte, snout, tail, row["is_upright"] == "1")
 
 
 def read_specimen_matte(mask_path):
@@ -64,7 +66,8 @@ def build_specimen_annotation(data_directory, row):
     matte = read_specimen_matte(image_path.with_suffix(".png"))
     snout, tail = snap_endpoints(matte, *parse_points(row["snout_and_tail"]))
     mask = derive_body_mask(matte, snout, tail, parse_points(row["body_edge_points"]))
-    return FishAnnotation(datasets.read_image(image_path), mask, matte, snout, tail)
+    image = datasets.read_image(image_path)
+    return FishAnnotation(image, mask, matte, snout, tail, row["is_upright"] == "1")
 
 
 def main():

@@ -15,7 +15,7 @@ from torch.optim.swa_utils import AveragedModel, get_ema_multi_avg_fn
 from torch.utils.data import DataLoader, IterableDataset
 
 from fish import composites, datasets, drawing
-from fish.network import MASK, POSITION, SNOUT, TAIL, FishNetwork, load_network
+from fish.network import MASK, POSITION, SNOUT, TAIL, UPRIGHT, FishNetwork, load_network
 
 BATCH_SIZE = 8
 SHARD_COUNT = 2
@@ -25,10 +25,11 @@ CHECKPOINT_INTERVAL = 200
 AVERAGING_DECAY = 0.995
 EDGE_WEIGHT = 20
 VIEW_CYCLE = ("frame", "crop", "endpoint", "crop")
+UPRIGHT_WEIGHTS = {"frame": 0, "crop": 0.2, "endpoint": 0}
 NEGATIVE_PROBABILITIES = {"frame": 0.07, "crop": 0.02, "endpoint": 0}
 SET_WEIGHTS = {"drawn": 0.02, "specimens": 0.16, "anglers": 0.7, "false_positives": 0.12}
 # The magnified view needs exact outlines more than it needs variety.
-ENDPOINT_SET_WEIGHTS = {"drawn": 0.1, "specimens": 0.55, "anglers": 0.35}
+ENDPOINT_SET_WEIGHTS = {"drawn": 0.06, "specimens": 0.47, "anglers": 0.47}
 PASTE_PROBABILITIES = {"drawn": 1, "specimens": 0.85, "anglers": 0.2, "false_positives": 0}
 
 
@@ -64,7 +65,7 @@ class BatchSampler(IterableDataset):
     def __iter__(self):
         for view in itertools.cycle(VIEW_CYCLE):
             images, targets = zip(*(self.render_sample(view) for _ in range(BATCH_SIZE)))
-            yield np.stack(images), np.stack(targets)
+            yield view, np.stack(images), np.stack(targets)
 
 
 def compute_mask_loss(logits, targets):
@@ -84,15 +85,19 @@ def compute_heatmap_loss(logits, targets):
     return (cross_entropy * (logits.sigmoid() - targets).square()).sum() / (targets.sum() + 100)
 
 
-def compute_losses(logits, targets):
+def compute_losses(logits, targets, view):
     logits = logits.contiguous()
     heatmaps, mask = slice(SNOUT, TAIL + 1), targets[:, MASK]
     position_errors = (logits[:, POSITION].sigmoid() - targets[:, POSITION]).abs()
+    upright_errors = functional.binary_cross_entropy_with_logits(
+        logits[:, UPRIGHT], targets[:, UPRIGHT], reduction="none"
+    )
     return torch.stack(
         [
             compute_mask_loss(logits[:, MASK], mask),
             2 * compute_heatmap_loss(logits[:, heatmaps], targets[:, heatmaps]),
             2 * (position_errors * mask).sum() / (mask.sum() + 1),
+            UPRIGHT_WEIGHTS[view] * (upright_errors * mask).sum() / (mask.sum() + 1),
         ]
     )
 
@@ -109,13 +114,13 @@ def build_optimizer(network, learning_rate):
     return torch.optim.AdamW(groups, betas=(0.9, 0.99), weight_decay=0, fused=True)
 
 
-def compute_gradients(network, parameters, images, targets):
+def compute_gradients(network, parameters, view, images, targets):
     torch.set_flush_denormal(True)  # A per-thread setting.
-    losses = compute_losses(network(images.permute(0, 3, 1, 2).float()), targets)
+    losses = compute_losses(network(images.permute(0, 3, 1, 2).float()), targets, view)
     return losses.detach(), torch.autograd.grad(losses.sum(), parameters)
 
 
-def backpropagate_batch(network, executor, images, targets):
+def backpropagate_batch(network, executor, view, images, targets):
     """Sets the parameters' gradients and returns the losses.
 
     Each shard of the batch has its own thread, which scales better on a CPU than splitting
@@ -123,7 +128,7 @@ def backpropagate_batch(network, executor, images, targets):
     """
     parameters = [parameter for parameter in network.parameters() if parameter.requires_grad]
     results = executor.map(
-        functools.partial(compute_gradients, network, parameters),
+        functools.partial(compute_gradients, network, parameters, view),
         images.chunk(SHARD_COUNT),
         targets.chunk(SHARD_COUNT),
     )
@@ -144,19 +149,20 @@ def train_network(network, sampler, arguments):
     averaged_network = AveragedModel(
         network, multi_avg_fn=get_ema_multi_avg_fn(AVERAGING_DECAY), use_buffers=True
     )
-    start_time, loss_sums = time.monotonic(), torch.zeros(3)
+    start_time, loss_sums = time.monotonic(), torch.zeros(4)
     batches = DataLoader(sampler, batch_size=None, num_workers=1)
-    for step, (images, targets) in zip(range(1, arguments.steps + 1), batches):
-        loss_sums += backpropagate_batch(network, executor, images, targets)
+    for step, (view, images, targets) in zip(range(1, arguments.steps + 1), batches):
+        loss_sums += backpropagate_batch(network, executor, view, images, targets)
         optimizer.step()
         scheduler.step()
         averaged_network.update_parameters(network)
         if step % CHECKPOINT_INTERVAL == 0 or step == arguments.steps:
             torch.save(averaged_network.module.state_dict(), arguments.checkpoint)
-            mask_loss, heatmap_loss, position_loss = loss_sums / CHECKPOINT_INTERVAL
+            mask_loss, heatmap_loss, position_loss, upright_loss = loss_sums / CHECKPOINT_INTERVAL
             print(
                 f"step {step}, {time.monotonic() - start_time:.0f} s: mask {mask_loss:.3f}, "
-                f"heatmap {heatmap_loss:.3f}, position {position_loss:.3f}",
+                f"heatmap {heatmap_loss:.3f}, position {position_loss:.3f}, "
+                f"upright {upright_loss:.3f}",
                 flush=True,
             )
             loss_sums.zero_()

@@ -9,13 +9,15 @@ import {toImagePoint} from './view';
 const VIEW_SIZE = {width: 161, height: 225};
 const VIEW_FISH_LENGTH_PX = 500;
 /** Lower than elsewhere, because the mask fades where a tip is thinner than its pixels. */
-const TIP_THRESHOLD = 0.35;
+const TIP_THRESHOLD = 0.3;
 
 // These are in fish lengths.
 const VIEW_INSET = 0.07;
 const PRIOR_DEVIATION = 0.14;
 /** A tip further from the heatmaps' peak belongs to a drooping fin, or not to the fish. */
 const MAX_TIP_CORRECTION = 0.008;
+/** A mask that ends further short of the peak has missed this end, and says nothing of its tip. */
+const MAX_TIP_SHORTFALL = 0.04;
 
 /** In image pixels. */
 interface EndpointEstimate {
@@ -38,6 +40,12 @@ const measureExtent = (mask: ScalarMap, sign: 1 | -1): number =>
           sign * x + (inside - TIP_THRESHOLD) / (inside - outside),
         );
   }, -Infinity);
+
+/** The distance and the result are in fish lengths, outward from the heatmaps' peak. */
+const getTipCorrection = (tipDistance: number): number =>
+  tipDistance < -MAX_TIP_SHORTFALL
+    ? 0
+    : Math.min(Math.max(tipDistance, -MAX_TIP_CORRECTION), MAX_TIP_CORRECTION);
 
 /** Magnifies one end of the fish and moves its endpoint level with the outermost tip, as a measuring board would. */
 export const refineEndpoint = async (
@@ -65,10 +73,7 @@ export const refineEndpoint = async (
   ).point;
   const mean = interpolatePoint(estimate, peak, 0.5);
   const tipDistance = measureExtent(mask, sign) - sign * mean.x;
-  const maxCorrection = MAX_TIP_CORRECTION * mapFishLength;
-  const correction = Math.min(
-    Math.max(tipDistance, -maxCorrection),
-    maxCorrection,
-  );
+  const correction =
+    getTipCorrection(tipDistance / mapFishLength) * mapFishLength;
   return toImagePoint(view, {x: mean.x + sign * correction, y: mean.y});
 };

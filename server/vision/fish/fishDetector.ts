@@ -2,18 +2,25 @@ import {getDirection, getDistance, interpolatePoint} from '../geometry';
 import {openInferenceSession} from '../modelWeights';
 import {getMean} from '../statistics';
 import type {FishDetection, InferenceOptions, Point, RgbImage} from '../types';
+import {estimateBend} from './bend';
 import {isFishCutOff} from './cutOff';
 import {findDepthLine} from './depthLine';
 import {refineEndpoint} from './endpoint';
 import {type FishLocation, isPeakVisible, locateFish} from './fishLocation';
 import {type PredictMaps, runFishNetwork} from './fishNetwork';
-import {type FishEnd, fitMidline, getEndDirection} from './midline';
-import {getValue} from './scalarMap';
+import {type FishEnd, getEndDirection, traceMidline} from './midline';
+import {getValue, type ScalarMap} from './scalarMap';
 import {toImagePoint, type View} from './view';
 
 const WEIGHTS_FILE_NAME = 'fish.onnx';
-/** Tried in order; the second finds a fish that spans under a quarter of the frame. */
-const FRAME_LONG_SIDES_PX = [256, 448];
+/** Tried in order, until the crops confirm a fish. */
+const FRAME_SEARCHES = [
+  {longSidePx: 256, maskThreshold: 0.5},
+  // A fish that spans under a quarter of the frame, and so has a faint mask.
+  {longSidePx: 544, maskThreshold: 0.1},
+  // A fish that overflows the frame.
+  {longSidePx: 128, maskThreshold: 0.5},
+];
 const CROP_SIZE = {width: 289, height: 193};
 const CROP_FISH_LENGTH_PX = 240;
 const CROP_PASS_COUNT = 2;
@@ -48,8 +55,11 @@ const getCropView = ({maps, snout, tail}: FishLocation): View => {
   };
 };
 
+const getRegionMean = (map: ScalarMap, region: Point[]): number =>
+  getMean(region.map(({x, y}) => getValue(map, x, y)));
+
 const getConfidence = ({maps, region}: FishLocation): number =>
-  getMean(region.map(({x, y}) => getValue(maps.mask, x, y)));
+  getRegionMean(maps.mask, region);
 
 const isFish = (location: FishLocation): boolean =>
   getConfidence(location) >= MIN_CONFIDENCE &&
@@ -60,24 +70,28 @@ const measureFish = async (
   predictMaps: PredictMaps,
 ): Promise<Omit<FishDetection, 'isCutOff' | 'confidence'>> => {
   const toImage = (point: Point) => toImagePoint(maps.view, point);
-  const mapMidline = fitMidline(region, snout.point, tail.point);
+  const mapEndpoints = {snout: snout.point, tail: tail.point};
+  // The snout is on the left of the crop, so the normal points down.
+  const backSide = getRegionMean(maps.upright, region) > 0.5 ? -1 : 1;
+  const bend = estimateBend({region, ...mapEndpoints, backSide});
+  const mapMidline = traceMidline(mapEndpoints, bend);
   const [depthStart, depthEnd] = findDepthLine(maps.mask, mapMidline);
 
-  const imageRegion = region.map(toImage);
   const endpoints = {snout: toImage(snout.point), tail: toImage(tail.point)};
   const refineEnd = (end: FishEnd) =>
     refineEndpoint(predictMaps, {
       end,
       point: endpoints[end],
-      outward: getEndDirection(imageRegion, endpoints, end),
+      outward: getEndDirection(endpoints, bend, end),
       fishLength: getDistance(endpoints.snout, endpoints.tail),
     });
-  const refinedSnout = await refineEnd('snout');
-  const refinedTail = await refineEnd('tail');
+  const refinedEndpoints = {
+    snout: await refineEnd('snout'),
+    tail: await refineEnd('tail'),
+  };
   return {
-    snout: refinedSnout,
-    tail: refinedTail,
-    midline: fitMidline(imageRegion, refinedSnout, refinedTail),
+    ...refinedEndpoints,
+    midline: traceMidline(refinedEndpoints, bend),
     depthLine: [toImage(depthStart), toImage(depthEnd)],
   };
 };
@@ -85,9 +99,10 @@ const measureFish = async (
 /** Locates a fish in the whole frame, then again in crops that are aligned with it. */
 const searchFrame = async (
   frameView: View,
+  maskThreshold: number,
   predictMaps: PredictMaps,
 ): Promise<FishLocation | null> => {
-  let location = locateFish(await predictMaps(frameView));
+  let location = locateFish(await predictMaps(frameView), maskThreshold);
   for (let pass = 0; location && pass < CROP_PASS_COUNT; pass++) {
     location = locateFish(await predictMaps(getCropView(location)));
   }
@@ -98,9 +113,10 @@ export const detectFish = async (
   image: RgbImage,
   predictMaps: PredictMaps,
 ): Promise<FishDetection | null> => {
-  for (const longSidePx of FRAME_LONG_SIDES_PX) {
+  for (const {longSidePx, maskThreshold} of FRAME_SEARCHES) {
     const location = await searchFrame(
       getFrameView(image, longSidePx),
+      maskThreshold,
       predictMaps,
     );
     if (location && isFish(location)) {

@@ -2,7 +2,12 @@ import {getCentroid, getDistance} from '../geometry';
 import {getMean} from '../statistics';
 import type {Point} from '../types';
 import type {FishMaps} from './fishNetwork';
-import {findLargestRegion, getValue, type ScalarMap} from './scalarMap';
+import {
+  findLargestRegion,
+  getValue,
+  MASK_THRESHOLD,
+  type ScalarMap,
+} from './scalarMap';
 
 const MIN_REGION_PIXEL_COUNT = 20;
 const MIN_LENGTH_PX = 6;
@@ -88,8 +93,11 @@ const extrapolateEndpoints = (
 };
 
 /** Locates the largest fish. The position map ties the endpoints to that fish when there are several. */
-export const locateFish = (maps: FishMaps): FishLocation | null => {
-  const region = findLargestRegion(maps.mask);
+export const locateFish = (
+  maps: FishMaps,
+  maskThreshold = MASK_THRESHOLD,
+): FishLocation | null => {
+  const region = findLargestRegion(maps.mask, maskThreshold);
   if (region.length < MIN_REGION_PIXEL_COUNT) {
     return null;
   }

@@ -15,6 +15,8 @@ export interface FishMaps {
   tailHeatmap: ScalarMap;
   /** Inside the mask, 0 at the snout and 1 at the tail. */
   position: ScalarMap;
+  /** Inside the mask of a level fish, the probability that its back is up. */
+  upright: ScalarMap;
 }
 
 export type PredictMaps = (view: View) => Promise<FishMaps>;
@@ -44,5 +46,6 @@ export const runFishNetwork = async (
     snoutHeatmap: readMap('snout'),
     tailHeatmap: readMap('tail'),
     position: readMap('position'),
+    upright: readMap('upright'),
   };
 };

@@ -1,13 +1,21 @@
 import fc from 'fast-check';
 import {getDistance, getPolylineLength} from '../geometry';
 import type {Point} from '../types';
-import {fitMidline, getEndDirection} from './midline';
+import {estimateBend, type FishShape} from './bend';
+import {getEndDirection, traceMidline} from './midline';
 
 const LENGTH = 200;
-const DEPTH = 50;
 
-/** An elliptical body around a circular arc of LENGTH, whose ends differ in direction by bendAngle. */
-const createFish = ({bendAngle = 1e-6, rotation = 0, humpHeight = 0}) => {
+/**
+ * An elliptical body around a spine that is a circular arc of LENGTH, whose ends differ in direction
+ * by bendAngle. The snout and the tail lie humpHeight from the spine, towards the belly.
+ */
+const createFish = ({
+  bendAngle = 1e-6,
+  rotation = 0,
+  depth = 40,
+  humpHeight = 0,
+}): FishShape => {
   const radius = LENGTH / bendAngle;
   const toPoint = (along: number, across: number): Point => {
     const x = (radius - across) * Math.sin(along / radius);
@@ -19,21 +27,24 @@ const createFish = ({bendAngle = 1e-6, rotation = 0, humpHeight = 0}) => {
   };
   const region: Point[] = [];
   for (let along = -LENGTH / 2; along <= LENGTH / 2; along++) {
-    const profile = Math.sqrt(1 - ((2 * along) / LENGTH) ** 2);
-    const halfDepth = Math.round((profile * DEPTH) / 2);
-    for (
-      let across = -halfDepth;
-      across <= halfDepth + profile * humpHeight;
-      across++
-    ) {
-      region.push(toPoint(along, across));
+    const squaredPosition = ((2 * along) / LENGTH) ** 2;
+    const halfDepth = Math.round((Math.sqrt(1 - squaredPosition) * depth) / 2);
+    for (let across = -halfDepth; across <= halfDepth; across++) {
+      region.push(toPoint(along, across - humpHeight * squaredPosition));
     }
   }
-  return {region, snout: toPoint(-LENGTH / 2, 0), tail: toPoint(LENGTH / 2, 0)};
+  return {
+    region,
+    snout: toPoint(-LENGTH / 2, -humpHeight),
+    tail: toPoint(LENGTH / 2, -humpHeight),
+    backSide: Math.sign(humpHeight),
+  };
 };
 
-const measureMidline = ({region, snout, tail}: ReturnType<typeof createFish>) =>
-  getPolylineLength(fitMidline(region, snout, tail));
+const getMidline = (fish: FishShape) => traceMidline(fish, estimateBend(fish));
+
+const getLengthError = (fish: FishShape) =>
+  Math.abs(getPolylineLength(getMidline(fish)) / LENGTH - 1);
 
 const rotations = fc.double({min: -Math.PI, max: Math.PI, noNaN: true});
 const bendAngles = fc.oneof(
@@ -41,58 +52,77 @@ const bendAngles = fc.oneof(
   fc.double({min: -1.5, max: -0.01, noNaN: true}),
 );
 
-describe('fitMidline', () => {
+describe('the midline of an estimated bend', () => {
   it('runs from the snout to the tail', () => {
-    const {region, snout, tail} = createFish({bendAngle: 1, rotation: 2});
+    const fish = createFish({bendAngle: 1, rotation: 2});
 
-    const midline = fitMidline(region, snout, tail);
+    const midline = getMidline(fish);
 
-    expect(getDistance(midline[0], snout)).toBeCloseTo(0);
-    expect(getDistance(midline[midline.length - 1], tail)).toBeCloseTo(0);
+    expect(getDistance(midline[0], fish.snout)).toBeCloseTo(0);
+    expect(getDistance(midline[midline.length - 1], fish.tail)).toBeCloseTo(0);
   });
 
   it('is straight for a straight fish at any rotation', () => {
     fc.assert(
       fc.property(rotations, rotation => {
-        expect(measureMidline(createFish({rotation}))).toBeCloseTo(LENGTH);
+        expect(getLengthError(createFish({rotation}))).toBeLessThan(0.0001);
       }),
       {numRuns: 30},
     );
   });
 
-  it('gives the arc length of a bent fish within 0.75%', () => {
+  it('gives the arc length of a bent fish within 0.5%', () => {
     fc.assert(
       fc.property(bendAngles, rotations, (bendAngle, rotation) => {
-        const length = measureMidline(createFish({bendAngle, rotation}));
-        expect(Math.abs(length / LENGTH - 1)).toBeLessThan(0.0075);
+        const fish = createFish({bendAngle, rotation});
+        expect(getLengthError(fish)).toBeLessThan(0.005);
       }),
       {numRuns: 30},
     );
   });
 
-  it('does not count a humped back as a bend', () => {
-    expect(measureMidline(createFish({humpHeight: 20}))).toBeCloseTo(LENGTH, 0);
-  });
+  it.each([10, -10])(
+    'does not count a hump of height %d as a bend',
+    humpHeight => {
+      const fish = createFish({depth: 70, humpHeight});
+
+      expect(getLengthError(fish)).toBeLessThan(0.0005);
+    },
+  );
+
+  it.each([
+    ['back', 0.9],
+    ['belly', -0.9],
+  ])(
+    'measures a humped fish that is bent towards its %s within 0.5%',
+    (_, bendAngle) => {
+      const fish = createFish({bendAngle, depth: 70, humpHeight: 7});
+
+      expect(getLengthError(fish)).toBeLessThan(0.005);
+    },
+  );
 
   it('spans a part of the body that is missing from the region', () => {
     const fish = createFish({});
     const region = fish.region.filter(({x}) => x < 60);
 
-    expect(measureMidline({...fish, region})).toBeCloseTo(LENGTH);
+    expect(getLengthError({...fish, region})).toBeLessThan(0.0001);
   });
 });
 
 describe('getEndDirection', () => {
   it('points out of a straight fish along its axis', () => {
-    const {region, ...endpoints} = createFish({});
+    const fish = createFish({});
 
-    expect(getEndDirection(region, endpoints, 'snout').x).toBeCloseTo(-1);
+    const {x} = getEndDirection(fish, estimateBend(fish), 'snout');
+
+    expect(x).toBeCloseTo(-1);
   });
 
   it('follows the tangent of a bent fish', () => {
-    const {region, ...endpoints} = createFish({bendAngle: 1});
+    const fish = createFish({bendAngle: 1});
 
-    const {x, y} = getEndDirection(region, endpoints, 'tail');
+    const {x, y} = getEndDirection(fish, estimateBend(fish), 'tail');
 
     expect(Math.atan2(y, x)).toBeCloseTo(0.5, 1);
   });
