@@ -16,6 +16,7 @@ INPUT_SIZE = (353, 161)
 FISH_LENGTH_PX = 340
 # A stored crop is larger than the input, to leave room for augmentation.
 CROP_SIZE = (417, 225)
+CROP_CENTER = (np.array(CROP_SIZE) - 1) / 2
 BORDER_COLOR = (128, 128, 128)
 
 
@@ -56,6 +57,5 @@ def cut_crops(photo_paths):
             yield path, cut_crop(read_image(path), fish)
 
 
-def render_input(crop, offset=(0, 0), angle_degrees=0, zoom=1):
-    center = (np.array(CROP_SIZE) - 1) / 2 + offset
-    return warp_image(crop, center, angle_degrees, zoom, INPUT_SIZE)
+def render_input(crop):
+    return warp_image(crop, CROP_CENTER, 0, 1, INPUT_SIZE)[..., :3].astype(np.float32)

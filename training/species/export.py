@@ -1,4 +1,4 @@
-"""Exports a checkpoint for the server: python -m species.export DATA_DIRECTORY CHECKPOINT."""
+"""Exports checkpoints as one model: python -m species.export DATA_DIRECTORY CHECKPOINT..."""
 
 import argparse
 from pathlib import Path
@@ -8,90 +8,87 @@ import torch
 from torch import nn
 from torch.nn import functional
 
+from onnx_export import export_onnx
 from species import head
 from species.calibration import fit_calibration
 from species.crops import INPUT_SIZE, render_input
 from species.dataset import load_split
 from species.network import load_network
-
-RIDGE_PENALTY = 0.3
-# Offsets the regression's bias towards species with many photos.
-CLASS_SIZE_EXPONENT = 0.15
-# Keeps channels that hardly vary from being amplified by standardization.
-DEVIATION_OFFSET = 0.015
+from species.ridge import fit_ridge
 
 
-def extract_mirrored_features(network, image):
-    """Averages an HWC image both ways up, because a crop does not say which side is the back."""
-    return network.extract_features(torch.stack([image, image.flip(0)])).mean(0, keepdim=True)
+class Ensemble(nn.Module):
+    """Maps one HWC image to the features of all the networks."""
+
+    def __init__(self, checkpoint_paths):
+        super().__init__()
+        self.networks = nn.ModuleList(map(load_network, checkpoint_paths))
+
+    def forward(self, image):
+        # A crop does not say which side is the back, so it is read both ways up.
+        images = torch.stack([image, image.flip(0)])
+        return torch.cat([network(images)[0].mean(0) for network in self.networks])
 
 
 class RidgeEmbedding(nn.Module):
-    """The network with its projection refitted by ridge regression, which generalizes better."""
+    """Maps features to a unit vector with one axis for each species that it was fitted on."""
 
-    def __init__(self, network, features, target_embeddings):
+    def __init__(self, features, class_indexes):
         super().__init__()
-        self.network = network
-        self.register_buffer("mean", features.mean(0))
-        self.register_buffer("deviation", features.std(0) + DEVIATION_OFFSET)
-        inputs = functional.normalize((features - self.mean) / self.deviation)
-        gram_matrix = inputs @ inputs.T + RIDGE_PENALTY * torch.eye(len(inputs))
-        dual_weights = torch.linalg.solve(gram_matrix, target_embeddings)
-        self.register_buffer("projection", inputs.T @ dual_weights)
+        mean, projection = fit_ridge(features, class_indexes)
+        self.register_buffer("mean", mean)
+        self.register_buffer("projection", projection)
 
-    def forward(self, image):
-        features = (extract_mirrored_features(self.network, image) - self.mean) / self.deviation
-        return functional.normalize(features @ self.projection)[0]
+    def forward(self, features):
+        return functional.normalize((features - self.mean) @ self.projection, dim=-1)
 
 
-def build_target_embeddings(prototypes, class_indexes):
-    class_scales = class_indexes.bincount() ** -CLASS_SIZE_EXPONENT
-    return (prototypes * class_scales[:, None])[class_indexes]
+def extract_features(ensemble, data_directory, split_name):
+    """Returns a row of features and a genus_species label for each crop of the split."""
+    crops, labels = load_split(data_directory, split_name)
+    return torch.stack([ensemble(torch.from_numpy(render_input(crop))) for crop in crops]), labels
 
 
-def export_network(network, crops, target_embeddings):
-    images = (torch.from_numpy(render_input(crop)).float() for crop in crops)
-    features = torch.cat([extract_mirrored_features(network, image) for image in images])
-    torch.onnx.export(
-        RidgeEmbedding(network, features, target_embeddings).eval(),
-        (torch.zeros(INPUT_SIZE[1], INPUT_SIZE[0], 3),),
-        head.NETWORK_PATH,
-        input_names=["image"],
-        output_names=["embedding"],
-        opset_version=17,
-        dynamo=False,
-    )
-
-
-def export_head(class_labels, prototypes, calibration_crops, calibration_labels):
-    similarities = head.embed_crops(calibration_crops) @ prototypes.T
+def get_class_indexes(labels, class_labels):
+    """A label that is not in `class_labels` gets the index after the last class."""
     index_by_label = {label: index for index, label in enumerate(class_labels)}
-    class_indexes = [index_by_label.get(label, len(class_labels)) for label in calibration_labels]
-    calibration = fit_calibration(similarities, np.array(class_indexes))
-    species_prototypes = [
-        head.build_prototype(head.find_species(label), prototype)
-        for label, prototype in zip(class_labels, prototypes)
+    return torch.tensor([index_by_label.get(label, len(class_labels)) for label in labels])
+
+
+def export_model(ensemble, data_directory):
+    train_features, train_labels = extract_features(ensemble, data_directory, "train")
+    held_out_features, held_out_labels = extract_features(ensemble, data_directory, "calibration")
+    class_labels = sorted(set(train_labels))
+    train_indexes = get_class_indexes(train_labels, class_labels)
+    held_out_indexes = get_class_indexes(held_out_labels, class_labels)
+
+    similarities = RidgeEmbedding(train_features, train_indexes)(held_out_features)
+    calibration = fit_calibration(similarities.numpy(), held_out_indexes.numpy())
+
+    # Having set the confidence, the calibration photos join the final fit.
+    is_known = held_out_indexes < len(class_labels)
+    embedding = RidgeEmbedding(
+        torch.cat([train_features, held_out_features[is_known]]),
+        torch.cat([train_indexes, held_out_indexes[is_known]]),
+    )
+    example_image = torch.zeros(INPUT_SIZE[1], INPUT_SIZE[0], 3)
+    export_onnx(nn.Sequential(ensemble, embedding), example_image, head.NETWORK_PATH, ["embedding"])
+    prototypes = [
+        head.build_prototype(head.find_species(label), axis)
+        for label, axis in zip(class_labels, np.eye(len(class_labels)))
     ]
-    head.write_head({**calibration, "prototypes": species_prototypes})
+    head.write_head({**calibration, "prototypes": prototypes})
 
 
 @torch.no_grad()
 def main():
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
-    parser.add_argument("checkpoint", type=Path)
+    parser.add_argument("checkpoints", type=Path, nargs="+")
     arguments = parser.parse_args()
     torch.set_flush_denormal(True)
-
-    prototypes_by_label = torch.load(arguments.checkpoint)["prototypes"]
-    class_labels = list(prototypes_by_label)
-    prototypes = functional.normalize(torch.stack(list(prototypes_by_label.values())))
-    network = load_network(arguments.checkpoint).to(memory_format=torch.channels_last)
-    crops, labels = load_split(arguments.data_directory, "train")
-    class_indexes = torch.tensor([class_labels.index(label) for label in labels])
-    export_network(network, crops, build_target_embeddings(prototypes, class_indexes))
-    calibration_split = load_split(arguments.data_directory, "calibration")
-    export_head(class_labels, prototypes.numpy(), *calibration_split)
+    ensemble = Ensemble(arguments.checkpoints).to(memory_format=torch.channels_last)
+    export_model(ensemble, arguments.data_directory)
 
 
 if __name__ == "__main__":

@@ -1,4 +1,4 @@
-"""The species network: MobileNetV2 features of a level crop, projected to a unit embedding."""
+"""The species network: MobileNetV2 features of a level crop, pooled over the parts of the fish."""
 
 import torch
 from torch import nn
@@ -6,64 +6,57 @@ from torch.nn import functional
 
 from backbone import load_backbone
 
-EMBEDDING_SIZE = 192
-# The later blocks are specialized for detection, and separate species worse than these.
-POOLED_BLOCK_INDEXES = (3, 5, 6, 8, 10, 11, 12, 13)
+POOLED_BLOCK_INDEXES = (3, 5, 6, 8, 10, 11, 12, 13, 14, 15)
+# The output of this block, at MASK_STRIDE, predicts which pixels show the fish.
+MASK_BLOCK_INDEX = 12
+MASK_STRIDE = 16
+# Brings that block's output to about unit magnitude.
+MASK_FEATURE_SCALE = 0.2
 # Head, flank and tail, in coordinates that run from -1 to 1 across the crop.
 REGION_CENTERS = (-0.7, 0, 0.7)
 REGION_SIGMA = 0.3
 
 
-def compute_gaussian_weights(size, centers):
-    """Returns a (size, len(centers)) matrix whose columns sum to 1."""
-    distances = torch.linspace(-1, 1, int(size))[:, None] - torch.tensor(centers)
-    return torch.softmax(-0.5 * (distances / REGION_SIGMA) ** 2, dim=0)
-
-
-def pool_regions(features):
-    """Maps NCHW features to each channel's weighted mean in each region."""
-    row_weights = compute_gaussian_weights(features.shape[2], (0,))
-    column_weights = compute_gaussian_weights(features.shape[3], REGION_CENTERS)
+def pool_regions(features, mask):
+    """Maps NCHW features to each channel's mean in each region, weighted by the N1HW mask."""
+    height, width = (int(size) for size in features.shape[2:])
+    distances = torch.linspace(-1, 1, width).repeat(height) - torch.tensor(REGION_CENTERS)[:, None]
+    resized_mask = functional.interpolate(mask, (height, width), mode="bilinear", align_corners=True)
+    weights = (resized_mask.flatten(2) + 0.01) * torch.exp(-0.5 * (distances / REGION_SIGMA) ** 2)
     pixels = features.permute(0, 2, 3, 1).flatten(1, 2)
-    pixel_weights = (row_weights[:, None] * column_weights).flatten(0, 1)
-    return (pixel_weights.T @ pixels).flatten(1)
+    return (weights / weights.sum(2, keepdim=True) @ pixels).flatten(1)
 
 
 class SpeciesNetwork(nn.Module):
-    """Maps RGB images (NHWC, 0 to 255) to unit vectors."""
+    """Maps RGB images (NHWC, 0 to 255) to feature vectors and the logits of a fish mask."""
 
-    def __init__(self):
+    def __init__(self, weights_name):
         super().__init__()
-        self.backbone = load_backbone()
-        del self.backbone.embedding
-        del self.backbone.stages[-1][1:]
+        self.backbone = load_backbone(weights_name)
+        del self.backbone.stages[-1][-1]
         self.blocks = [block for stage in self.backbone.stages for block in stage]
-        channel_count = sum(
+        mask_channel_count = self.blocks[MASK_BLOCK_INDEX].layers[-1].out_channels
+        self.mask_head = nn.Conv2d(mask_channel_count, 1, 3, padding=1)
+        self.feature_count = len(REGION_CENTERS) * sum(
             self.blocks[index].layers[-1].in_channels for index in POOLED_BLOCK_INDEXES
         )
-        feature_count = channel_count * len(REGION_CENTERS)
-        self.projection = nn.Sequential(
-            nn.BatchNorm1d(feature_count, eps=0.003, affine=False),
-            nn.Dropout(0.3),
-            nn.Linear(feature_count, EMBEDDING_SIZE),
-        )
-
-    def extract_features(self, images):
-        features = self.backbone.stem(images.permute(0, 3, 1, 2) / 127.5 - 1)
-        pooled_features = []
-        for index, block in enumerate(self.blocks):
-            expanded_features = block.layers[:-1](features)
-            if index in POOLED_BLOCK_INDEXES:
-                pooled_features.append(pool_regions(expanded_features))
-            output = block.layers[-1](expanded_features)
-            features = features + output if block.has_shortcut else output
-        return (torch.cat(pooled_features, dim=1) + 0.01).sqrt()
 
     def forward(self, images):
-        return functional.normalize(self.projection(self.extract_features(images)))
+        features = self.backbone.stem(images.permute(0, 3, 1, 2) / 127.5 - 1)
+        expanded_features, block_outputs = [], []
+        for block in self.blocks:
+            expanded_features.append(block.layers[:-1](features))
+            output = block.layers[-1](expanded_features[-1])
+            features = features + output if block.has_shortcut else output
+            block_outputs.append(features)
+        mask_logits = self.mask_head(MASK_FEATURE_SCALE * block_outputs[MASK_BLOCK_INDEX])
+        mask = mask_logits.sigmoid()
+        pooled = [pool_regions(expanded_features[index], mask) for index in POOLED_BLOCK_INDEXES]
+        return (torch.cat(pooled, dim=1) + 0.01).sqrt(), mask_logits
 
 
 def load_network(checkpoint_path):
-    network = SpeciesNetwork()
-    network.load_state_dict(torch.load(checkpoint_path)["network"])
+    checkpoint = torch.load(checkpoint_path)
+    network = SpeciesNetwork(checkpoint["weights_name"])
+    network.load_state_dict(checkpoint["network"])
     return network.eval()
