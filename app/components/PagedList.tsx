@@ -1,16 +1,11 @@
 import type {Page} from '@tailspan/core/api/paging';
 import {type ReactElement, type ReactNode, useMemo} from 'react';
 import {useIntl} from 'react-intl';
-import {
-  FlatList,
-  type FlatListProps,
-  RefreshControl,
-  StyleSheet,
-} from 'react-native';
-import {useColors} from '../helpers/theme';
+import {FlatList, type FlatListProps, StyleSheet} from 'react-native';
 import {useAsyncAction} from '../helpers/useAsyncAction';
 import {useBottomPadding} from '../helpers/useBottomPadding';
 import type {ErrorMessages} from '../helpers/useErrorFormat';
+import {useRefreshControl} from '../helpers/useRefreshControl';
 import {commonMessages} from '../i18n/commonMessages';
 import {Banner} from './Banner';
 import {Button} from './Button';
@@ -58,10 +53,10 @@ export const PagedList = <Item,>({
   ...viewabilityProps
 }: PagedListProps<Item>) => {
   const intl = useIntl();
-  const colors = useColors();
   const bottomPadding = useBottomPadding();
   const {data, error, hasNextPage, fetchNextPage, refetch} = query;
   const [refresh, isRefreshing] = useAsyncAction(() => refetch());
+  const refreshControl = useRefreshControl(refresh, isRefreshing);
 
   // An item that moved between two requests can be on both pages.
   const items = useMemo(() => {
@@ -116,15 +111,7 @@ export const PagedList = <Item,>({
         keyboardShouldPersistTaps="handled"
         onEndReached={() => hasNextPage && fetchNextPage()}
         onEndReachedThreshold={1}
-        refreshControl={
-          <RefreshControl
-            refreshing={isRefreshing}
-            onRefresh={refresh}
-            tintColor={colors.accent}
-            colors={[colors.accent]}
-            progressBackgroundColor={colors.surface}
-          />
-        }
+        refreshControl={refreshControl}
       />
     </>
   );
