@@ -29,7 +29,7 @@ def find_species(name):
 def embed_crops(crops):
     """Returns the exported network's embeddings, one row per crop."""
     session = onnxruntime.InferenceSession(NETWORK_PATH)
-    inputs = ({"image": render_input(crop).astype(np.float32)} for crop in crops)
+    inputs = ({"image": render_input(crop)} for crop in crops)
     return np.stack([session.run(None, network_input)[0] for network_input in inputs])
 
 

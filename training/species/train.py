@@ -93,11 +93,7 @@ def train_network(crops, class_indexes, arguments):
         scheduler.step()
         loss_sums += losses.detach()
         if step % CHECKPOINT_INTERVAL_STEPS == 0 or step == arguments.steps:
-            checkpoint = {
-                "weights_name": arguments.weights,
-                "network": network.state_dict(),
-                "classifier": classifier.state_dict(),
-            }
+            checkpoint = {"weights_name": arguments.weights, "network": network.state_dict()}
             torch.save(checkpoint, arguments.checkpoint)
             class_loss, mask_loss = loss_sums / CHECKPOINT_INTERVAL_STEPS
             print(
