@@ -14,8 +14,8 @@ const MARKER_COLOR = '#4FD1C1';
 const getPolylinePath = (points: Point[]): string =>
   `M${points.map(({x, y}) => `${x} ${y}`).join('L')}`;
 
-/** Returns a polyline's path data, with a tick across each of its ends. */
-const getDimensionPath = (points: Point[], tickReach: number): string => {
+/** Returns a polyline, and a tick across each of its ends. */
+const addTicks = (points: Point[], tickReach: number): Point[][] => {
   const ticks = [points, points.toReversed()].map(([end, next]) => {
     const normal = getNormal(getDirection(end, next));
     return [
@@ -23,7 +23,20 @@ const getDimensionPath = (points: Point[], tickReach: number): string => {
       offsetPoint(end, normal, tickReach),
     ];
   });
-  return [points, ...ticks].map(getPolylinePath).join('');
+  return [points, ...ticks];
+};
+
+/** Returns a nonempty pixel range within 0 to limit that covers the coordinates and a margin. */
+const getPixelRange = (
+  coordinates: number[],
+  margin: number,
+  limit: number,
+) => {
+  const clampToPixel = (value: number): number =>
+    Math.min(Math.max(Math.round(value), 0), limit - 1);
+  const start = clampToPixel(Math.min(...coordinates) - margin);
+  const end = clampToPixel(Math.max(...coordinates) + margin);
+  return {start, size: Math.max(end - start + 1, 1)};
 };
 
 /** Draws no text: the app labels the lines in the angler's own units and language. */
@@ -33,18 +46,41 @@ export const renderOverlay = ({
   fish,
 }: FrameDetections): Promise<Buffer> => {
   const lineWidth = Math.max(image.width, image.height) / 400;
-  const drawLine = (path: string, color: string): string =>
-    `<path d="${path}" stroke="#000" stroke-opacity="0.55" stroke-width="${1.8 * lineWidth}"/>
-     <path d="${path}" stroke="${color}" stroke-width="${lineWidth}"/>`;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${image.width}" height="${image.height}" fill="none" stroke-linecap="round" stroke-linejoin="round">
-    ${marker ? drawLine(`${getPolylinePath(marker.outline)}Z`, MARKER_COLOR) : ''}
-    ${fish ? drawLine(getDimensionPath(fish.depthLine, 3 * lineWidth), DEPTH_COLOR) : ''}
-    ${fish ? drawLine(getDimensionPath(fish.midline, 6 * lineWidth), LENGTH_COLOR) : ''}
+  const markerLines = marker ? [[...marker.outline, marker.outline[0]]] : [];
+  const depthLines = fish ? addTicks(fish.depthLine, 3 * lineWidth) : [];
+  const lengthLines = fish ? addTicks(fish.midline, 6 * lineWidth) : [];
+  const drawLines = (polylines: Point[][], color: string): string => {
+    const path = polylines.map(getPolylinePath).join('');
+    return `<path d="${path}" stroke="#000" stroke-opacity="0.55" stroke-width="${1.8 * lineWidth}"/>
+      <path d="${path}" stroke="${color}" stroke-width="${lineWidth}"/>`;
+  };
+
+  // Compositing takes time in proportion to the layer's area, so the layer covers only the lines.
+  const points = [markerLines, depthLines, lengthLines].flat(2);
+  const columns = getPixelRange(
+    points.map(({x}) => x),
+    2 * lineWidth,
+    image.width,
+  );
+  const rows = getPixelRange(
+    points.map(({y}) => y),
+    2 * lineWidth,
+    image.height,
+  );
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${columns.size}" height="${rows.size}" viewBox="${columns.start} ${rows.start} ${columns.size} ${rows.size}" fill="none" stroke-linecap="round" stroke-linejoin="round">
+    ${drawLines(markerLines, MARKER_COLOR)}
+    ${drawLines(depthLines, DEPTH_COLOR)}
+    ${drawLines(lengthLines, LENGTH_COLOR)}
   </svg>`;
-  return fromRgbImage(image)
-    .composite([{input: Buffer.from(svg)}])
-    .jpeg(JPEG_OPTIONS)
-    .toBuffer();
+  return (
+    fromRgbImage(image)
+      .composite([
+        {input: Buffer.from(svg), left: columns.start, top: rows.start},
+      ])
+      // Optimized Huffman tables more than double the encoding time, to save a tenth of the bytes.
+      .jpeg({...JPEG_OPTIONS, optimiseCoding: false})
+      .toBuffer()
+  );
 };
 
 /** Encodes from raw pixels, so no metadata of the original can reach these files. */
