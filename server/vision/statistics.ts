@@ -16,3 +16,11 @@ export const getStandardDeviation = (values: number[]): number => {
   );
   return Math.sqrt(squaredSum / Math.max(values.length - 1, 1));
 };
+
+export const getDotProduct = (left: number[], right: number[]): number => {
+  let sum = 0;
+  for (let index = 0; index < left.length; index++) {
+    sum += left[index] * right[index];
+  }
+  return sum;
+};

@@ -81,7 +81,7 @@ def train_network(crops, class_indexes, arguments):
         optimizer, peak_rates, total_steps=arguments.steps, pct_start=0.08, anneal_strategy="linear"
     )
 
-    start_time, loss_sums = time.monotonic(), torch.zeros(2)
+    start_time, recent_losses = time.monotonic(), []
     for step in range(1, arguments.steps + 1):
         is_early_step = step < SMALL_INPUT_STEP_FRACTION * arguments.steps
         size = SMALL_INPUT_SIZE if is_early_step else INPUT_SIZE
@@ -91,17 +91,17 @@ def train_network(crops, class_indexes, arguments):
         losses.sum().backward()
         optimizer.step()
         scheduler.step()
-        loss_sums += losses.detach()
+        recent_losses.append(losses.detach())
         if step % CHECKPOINT_INTERVAL_STEPS == 0 or step == arguments.steps:
             checkpoint = {"weights_name": arguments.weights, "network": network.state_dict()}
             torch.save(checkpoint, arguments.checkpoint)
-            class_loss, mask_loss = loss_sums / CHECKPOINT_INTERVAL_STEPS
+            class_loss, mask_loss = torch.stack(recent_losses).mean(dim=0)
             print(
                 f"step {step}, {time.monotonic() - start_time:.0f} s: "
                 f"class {class_loss:.3f}, mask {mask_loss:.3f}",
                 flush=True,
             )
-            loss_sums.zero_()
+            recent_losses.clear()
 
 
 def main():

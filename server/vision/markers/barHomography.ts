@@ -1,14 +1,13 @@
 import {BAR_HEIGHT_MM, BAR_LENGTH_MM} from '@tailspan/core/markers/barLayout';
 import {inverse} from 'ml-matrix';
 import {getCentroid} from '../geometry';
-import {getMedian} from '../statistics';
+import {getDotProduct, getMedian} from '../statistics';
 import type {Point} from '../types';
 import {type BarEdgePoint, EDGE_SAMPLE_FRACTIONS} from './barEdges';
 import {
   type Equation,
   fitLeastSquares,
   fitRobustLeastSquares,
-  getDotProduct,
   type Prior,
 } from './leastSquares';
 

@@ -1,5 +1,5 @@
 import {inverse, Matrix} from 'ml-matrix';
-import {getMedian} from '../statistics';
+import {getDotProduct, getMedian} from '../statistics';
 
 const ITERATION_COUNT = 6;
 const MAD_TO_DEVIATION = 1.4826;
@@ -31,14 +31,6 @@ export interface LeastSquaresFit {
   parameters: number[];
   covariance: number[][];
 }
-
-export const getDotProduct = (left: number[], right: number[]): number => {
-  let sum = 0;
-  for (let index = 0; index < left.length; index++) {
-    sum += left[index] * right[index];
-  }
-  return sum;
-};
 
 /** Each weight is the inverse of its equation's variance. */
 export const fitLeastSquares = (

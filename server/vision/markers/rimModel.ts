@@ -1,6 +1,5 @@
 import {Matrix, QrDecomposition} from 'ml-matrix';
-import {getMean} from '../statistics';
-import {getDotProduct} from './leastSquares';
+import {getDotProduct, getMean} from '../statistics';
 import {type RimProfile, SAMPLE_POSITIONS} from './rimProfile';
 
 // The edge offsets and Gaussian blurs that are tried, in steps.

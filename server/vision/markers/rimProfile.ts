@@ -1,10 +1,9 @@
 import type {BallModel} from '@tailspan/core/markers/markerModels';
 import {type Color, sampleColor} from '../media/rgbImage';
-import {getMean} from '../statistics';
+import {getDotProduct, getMean} from '../statistics';
 import type {RgbImage} from '../types';
 import {isSurfaceBoundary} from './ballColor';
 import {type Ellipse, getPolarPoint, getRadiusAt, listAngles} from './ellipse';
-import {getDotProduct} from './leastSquares';
 
 const SECTOR_COUNT = 60;
 

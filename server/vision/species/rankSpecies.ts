@@ -1,3 +1,4 @@
+import {getDotProduct} from '../statistics';
 import type {SpeciesPrediction} from '../types';
 
 const PREDICTION_COUNT = 3;
@@ -18,12 +19,9 @@ export interface SpeciesHead {
   prototypes: SpeciesPrototype[];
 }
 
-const getDotProduct = (left: number[], right: ArrayLike<number>): number =>
-  left.reduce((sum, value, index) => sum + value * right[index], 0);
-
 /** Returns the most probable species, in descending order of confidence. */
 export const rankSpecies = (
-  embedding: ArrayLike<number>,
+  embedding: number[],
   {logitScale, unknownSimilarity, prototypes}: SpeciesHead,
 ): SpeciesPrediction[] => {
   const weights = prototypes.map(prototype =>

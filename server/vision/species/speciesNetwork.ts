@@ -12,7 +12,7 @@ export const computeEmbedding = async (
   session: InferenceSession,
   image: RgbImage,
   {snout, tail}: FishDetection,
-): Promise<Float32Array> => {
+): Promise<number[]> => {
   const pixels = renderView(image, {
     centre: interpolatePoint(snout, tail, 0.5),
     direction: getDirection(snout, tail),
@@ -26,5 +26,5 @@ export const computeEmbedding = async (
       3,
     ]),
   });
-  return embedding.data as Float32Array;
+  return Array.from(embedding.data as Float32Array);
 };
