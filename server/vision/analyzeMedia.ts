@@ -1,4 +1,5 @@
 import {combineFrames} from './combineFrames';
+import type {FishDetector} from './fish/fishDetector';
 import type {MarkerDetector} from './markers/markerDetector';
 import {type FrameResult, measureFrame} from './measureFrame';
 import type {MeasureRequest} from './measurer';
@@ -7,8 +8,7 @@ import {readMediaInfo} from './media/inspectMedia';
 import {sampleVideoFrames} from './media/sampleVideoFrames';
 import type {FishDetection, RgbImage, SpeciesPrediction} from './types';
 
-export interface VisionModels extends MarkerDetector {
-  detectFish(image: RgbImage): Promise<FishDetection | null>;
+export interface VisionModels extends MarkerDetector, FishDetector {
   classifySpecies(
     image: RgbImage,
     fish: FishDetection,
@@ -34,10 +34,8 @@ export const analyzeMedia = async (
       : await sampleVideoFrames(filePath, info);
   const frames: FrameResult[] = [];
   for (const image of images) {
-    const [marker, fish] = await Promise.all([
-      models.detectMarker(image, markerModel, markerSizeMm),
-      models.detectFish(image),
-    ]);
+    const marker = await models.detectMarker(image, markerModel, markerSizeMm);
+    const fish = await models.detectFish(image, marker?.mapToPlane);
     frames.push(measureFrame({image, marker, fish}, markerModel));
   }
   const result = combineFrames(frames);

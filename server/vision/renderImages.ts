@@ -2,6 +2,7 @@ import {getDirection, getNormal, offsetPoint} from './geometry';
 import type {FrameDetections} from './measureFrame';
 import type {MeasurementImages} from './measurer';
 import {fromRgbImage} from './media/rgbImage';
+import {clampValue} from './statistics';
 import type {Point} from './types';
 
 const THUMBNAIL_LONG_SIDE_PX = 640;
@@ -33,7 +34,7 @@ const getPixelRange = (
   limit: number,
 ) => {
   const clampToPixel = (value: number): number =>
-    Math.min(Math.max(Math.round(value), 0), limit - 1);
+    clampValue(Math.round(value), 0, limit - 1);
   const start = clampToPixel(Math.min(...coordinates) - margin);
   const end = clampToPixel(Math.max(...coordinates) + margin);
   return {start, size: Math.max(end - start + 1, 1)};

@@ -24,3 +24,6 @@ export const getDotProduct = (left: number[], right: number[]): number => {
   }
   return sum;
 };
+
+export const clampValue = (value: number, min: number, max: number): number =>
+  Math.min(Math.max(value, min), max);

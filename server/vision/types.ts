@@ -3,6 +3,9 @@ export interface Point {
   y: number;
 }
 
+/** Maps image pixels to the fish's plane, where lengths and angles are undistorted. */
+export type MapToPlane = (pixel: Point) => Point;
+
 /** An upright sRGB image with interleaved 8-bit channels. */
 export interface RgbImage {
   data: Uint8Array;

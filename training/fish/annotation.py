@@ -25,6 +25,8 @@ class FishAnnotation:
     tail: np.ndarray
     # Whether the back is up, once the image is rotated to put the snout left of the tail.
     is_upright: bool = True
+    # False for a polygon, which only approximates the fish's edge.
+    has_exact_mask: bool = True
 
 
 def build_axis_transform(snout, tail, length, origin):
@@ -63,15 +65,21 @@ def snap_endpoints(fish_mask, snout, tail):
 
 
 def measure_edges(aligned_mask):
-    """Returns the first and last row of the body's run of foreground pixels in each column."""
-    edges = np.full((2, aligned_mask.shape[1]), aligned_mask.shape[0] / 2)
-    center_row = aligned_mask.shape[0] / 2
+    """Returns the first and last row of the foreground run nearest the axis, in each column."""
+    axis_row = aligned_mask.shape[0] / 2
+    edges = np.full((2, aligned_mask.shape[1]), axis_row)
     for column_index, column in enumerate(aligned_mask.T):
         runs = np.flatnonzero(np.diff(column, prepend=False, append=False)).reshape(-1, 2)
         if len(runs) > 0:
-            edges[:, column_index] = runs[np.argmin(np.abs(runs.mean(axis=1) - center_row))] - 0.5
-            center_row += 0.1 * (edges[:, column_index].mean() - center_row)
+            axis_distances = np.maximum(runs[:, 0] - axis_row, axis_row - runs[:, 1])
+            edges[:, column_index] = runs[np.argmin(axis_distances)] - 0.5
     return edges
+
+
+def find_peduncle_column(aligned_mask):
+    """Returns the column before the caudal fin where the outline, fins included, is narrowest."""
+    columns = range(int(0.68 * ALIGNED_LENGTH), int(0.88 * ALIGNED_LENGTH))
+    return min(columns, key=lambda column: np.ptp(np.flatnonzero(aligned_mask[:, column])))
 
 
 def remove_fins(half_depths, section_points, peduncle_column):
@@ -97,12 +105,12 @@ def derive_body_mask(fish_mask, snout, tail, body_edge_points=()):
     """Returns `fish_mask` with the caudal fin as its only fin, cut through `body_edge_points`."""
     transform = build_axis_transform(snout, tail, ALIGNED_LENGTH, (0, ALIGNED_LENGTH / 2))
     aligned_size = (ALIGNED_LENGTH, ALIGNED_LENGTH)
-    top, bottom = measure_edges(cv2.warpAffine(fish_mask, transform, aligned_size) > 127)
+    aligned_mask = cv2.warpAffine(fish_mask, transform, aligned_size) > 127
+    top, bottom = measure_edges(aligned_mask)
     columns = np.arange(ALIGNED_LENGTH)
     center = np.polynomial.Polynomial.fit(columns, (top + bottom) / 2, 3)
 
-    search_start, search_end = int(0.68 * ALIGNED_LENGTH), int(0.88 * ALIGNED_LENGTH)
-    peduncle_column = search_start + int(np.argmin((bottom - top)[search_start:search_end]))
+    peduncle_column = find_peduncle_column(aligned_mask)
     edge_points = transform_points(transform, np.reshape(body_edge_points, (-1, 2)))
     offsets = sorted((column, row - center(column)) for column, row in edge_points)
     upper_points = [(column, -offset) for column, offset in offsets if offset < 0]

@@ -15,9 +15,9 @@ from fish import datasets
 from fish.annotation import FishAnnotation, select_largest_component
 from fish.network import MASK, OUTPUT_STRIDE, load_network
 
-INPUT_SIZE = 161
-MINIMUM_PROBABILITY = 0.4
-MINIMUM_REGION_AREA = 60
+INPUT_SIZE = 193
+MINIMUM_PROBABILITY = 0.95
+MINIMUM_REGION_AREA = 150
 
 
 def find_false_fish(network, image):

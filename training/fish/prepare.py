@@ -48,33 +48,45 @@ def build_angler_annotation(data_directory, row):
     # A forked fin ends between its tips, and a rounded one at its middle.
     tail = max((first_tip + second_tip) / 2, fin_middle, key=lambda end: cv2.norm(end - snout))
     matte = build_feathered_matte(mask, cv2.norm(tail - snout))
-    return FishAnnotation(image, mask, matte, snout, tail, row["is_upright"] == "1")
+    is_upright = row["is_upright"] == "1"
+    return FishAnnotation(image, mask, matte, snout, tail, is_upright, has_exact_mask=False)
 
 
-def read_specimen_matte(mask_path):
-    matte = cv2.imread(str(mask_path), cv2.IMREAD_GRAYSCALE)
+def read_specimen_matte(image_path):
+    """Reads the PNG mask beside a JPEG photo, or the alpha channel of any other image."""
+    if image_path.suffix == ".jpg":
+        matte = cv2.imread(str(image_path.with_suffix(".png")), cv2.IMREAD_GRAYSCALE)
+    else:
+        matte = cv2.imread(str(image_path), cv2.IMREAD_UNCHANGED)[..., 3]
     kernel = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (7, 7))
-    if mask_path.name.startswith("catfish"):  # Gaps separate the head, body and fins.
+    if image_path.name.startswith("catfish_0"):  # Gaps separate the head, body and fins.
         matte = cv2.morphologyEx(matte, cv2.MORPH_CLOSE, kernel)
-    if mask_path.name.startswith("ulucan"):  # The outline runs a few pixels outside the fish.
+    if image_path.name.startswith("ulucan"):  # The outline runs a few pixels outside the fish.
         matte = cv2.erode(matte, kernel)
     return select_largest_component(matte > 127).astype(np.uint8) * 255
 
 
 def build_specimen_annotation(data_directory, row):
     image_path = data_directory / row["file"]
-    matte = read_specimen_matte(image_path.with_suffix(".png"))
+    matte = read_specimen_matte(image_path)
     snout, tail = snap_endpoints(matte, *parse_points(row["snout_and_tail"]))
     mask = derive_body_mask(matte, snout, tail, parse_points(row["body_edge_points"]))
+    if cv2.norm(snap_endpoints(mask, snout, tail)[1] - tail) > 0.04 * cv2.norm(tail - snout):
+        raise ValueError(f"The body mask of {image_path} does not reach its tail at {tail}")
     image = datasets.read_image(image_path)
-    return FishAnnotation(image, mask, matte, snout, tail, row["is_upright"] == "1")
+    has_exact_mask = not image_path.name.startswith("ulucan")
+    return FishAnnotation(image, mask, matte, snout, tail, row["is_upright"] == "1", has_exact_mask)
 
 
 def main():
     parser = argparse.ArgumentParser(description=__doc__)
     parser.add_argument("data_directory", type=Path)
     data_directory = parser.parse_args().data_directory
-    builders = {"anglers": build_angler_annotation, "specimens": build_specimen_annotation}
+    builders = {
+        "anglers": build_angler_annotation,
+        "specimens": build_specimen_annotation,
+        "cutouts": build_specimen_annotation,
+    }
     for set_name, build_annotation in builders.items():
         rows = datasets.read_rows(datasets.LABELS_DIRECTORY / f"{set_name}.csv")
         annotations = {row["file"]: build_annotation(data_directory, row) for row in rows}

@@ -44,7 +44,7 @@ def main():
     parser.add_argument("data_directory", type=Path)
     data_directory = parser.parse_args().data_directory
     photo_directory = data_directory / "photos"
-    fish_session = onnxruntime.InferenceSession(WEIGHTS_DIRECTORY / "fish.onnx")
+    fish_session = onnxruntime.InferenceSession(WEIGHTS_DIRECTORY / "fish-body.onnx")
     for species_directory in sorted(photo_directory.glob("*/*")):
         for photo_path, crop in cut_crops(list_photos(species_directory)):
             crop_path = data_directory / "crops" / photo_path.relative_to(photo_directory)

@@ -21,7 +21,9 @@ def pool_regions(features, mask):
     """Maps NCHW features to each channel's mean in each region, weighted by the N1HW mask."""
     height, width = (int(size) for size in features.shape[2:])
     distances = torch.linspace(-1, 1, width).repeat(height) - torch.tensor(REGION_CENTERS)[:, None]
-    resized_mask = functional.interpolate(mask, (height, width), mode="bilinear", align_corners=True)
+    resized_mask = functional.interpolate(
+        mask, (height, width), mode="bilinear", align_corners=True
+    )
     weights = (resized_mask.flatten(2) + 0.01) * torch.exp(-0.5 * (distances / REGION_SIGMA) ** 2)
     pixels = features.permute(0, 2, 3, 1).flatten(1, 2)
     return (weights / weights.sum(2, keepdim=True) @ pixels).flatten(1)

@@ -1,18 +1,21 @@
 import {Matrix, solve} from 'ml-matrix';
 import {getDirection, getDistance} from '../geometry';
-import {getMean} from '../statistics';
+import {clampValue, getMean} from '../statistics';
 import type {Point} from '../types';
 
 const SECTION_COUNT = 32;
 /** The later sections may cross the caudal fin. */
 const BODY_SECTION_COUNT = 20;
 /**
- * The middle of a straight fish's outline bulges towards its back, by these amplitudes times
- * depth². They are the means of 67 straight specimens.
+ * The middle of a straight fish's outline bulges towards its back. This hump peaks behind the head
+ * and a bend in the middle, so the outline's wave predicts the hump's height. The coefficients are
+ * regressed on 66 straight specimens.
  */
-const HUMP_FACTORS = {arch: 0.3, wave: -0.09};
-/** In body depths: twice the standard deviation of those specimens' humps. */
-const BEND_THRESHOLD = 0.13;
+const HUMP_ARCH_PER_SQUARED_DEPTH = 0.11;
+const HUMP_ARCH_PER_WAVE = -1.25;
+const MAX_HUMP_ARCH_PER_SQUARED_DEPTH = 0.6;
+/** In body depths: over twice the standard deviation of that regression's residuals. */
+const BEND_THRESHOLD = 0.09;
 
 /** Distances are in fish lengths, positive along the normal of the snout-to-tail line. */
 export interface Bend {
@@ -28,8 +31,8 @@ export interface FishShape {
   region: Point[];
   snout: Point;
   tail: Point;
-  /** 1 if the back is on the normal's side of the snout-to-tail line, and -1 if the belly is. */
-  backSide: number;
+  /** The probability that the belly, not the back, is on the normal's side of the snout-to-tail line. */
+  uprightProbability: number;
 }
 
 interface CrossSection {
@@ -81,6 +84,31 @@ const getBendBasis = (position: number): [number, number] => {
 const getSignificance = (amplitude: number, threshold: number): number =>
   amplitude ** 6 / (amplitude ** 6 + threshold ** 6 + Number.MIN_VALUE);
 
+/** Attributes as much of the outline's wave to the hump as a hump of this depth can explain. */
+const estimateHump = (
+  depth: number,
+  outlineWave: number,
+  uprightProbability: number,
+) => {
+  const baseHeight = HUMP_ARCH_PER_SQUARED_DEPTH * depth ** 2;
+  const maxHeight = MAX_HUMP_ARCH_PER_SQUARED_DEPTH * depth ** 2;
+  const hump = {arch: 0, wave: 0};
+  // The expected value over both sides, so that the length does not jump when the side is unclear.
+  for (const backSign of [-1, 1]) {
+    const probability =
+      backSign < 0 ? uprightProbability : 1 - uprightProbability;
+    const height = clampValue(
+      baseHeight + HUMP_ARCH_PER_WAVE * backSign * outlineWave,
+      0,
+      maxHeight,
+    );
+    hump.arch += probability * backSign * height;
+    hump.wave +=
+      (probability * backSign * (height - baseHeight)) / HUMP_ARCH_PER_WAVE;
+  }
+  return hump;
+};
+
 /** Fits the two bends to the middle of the region, less the hump that a straight fish has too. */
 export const estimateBend = (shape: FishShape): Bend => {
   const sections = measureCrossSections(shape);
@@ -92,15 +120,15 @@ export const estimateBend = (shape: FishShape): Bend => {
     Matrix.columnVector(sections.map(({offset}) => offset)),
   ).to1DArray();
 
-  const humpScale = shape.backSide * depth ** 2;
-  const arch = outlineArch - HUMP_FACTORS.arch * humpScale;
-  const wave = outlineWave - HUMP_FACTORS.wave * humpScale;
+  const hump = estimateHump(depth, outlineWave, shape.uprightProbability);
+  const arch = outlineArch - hump.arch;
+  const wave = outlineWave - hump.wave;
   const archWeight = getSignificance(arch, BEND_THRESHOLD * depth);
   const waveWeight = getSignificance(wave, BEND_THRESHOLD * depth);
   return {
     arch: archWeight * arch,
     wave: waveWeight * wave,
-    spineOffset: archWeight * HUMP_FACTORS.arch * humpScale,
+    spineOffset: archWeight * hump.arch,
   };
 };
 

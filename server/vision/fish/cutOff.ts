@@ -1,6 +1,7 @@
 import {getDirection, getDistance} from '../geometry';
 import type {Point, RgbImage} from '../types';
 import {type FishLocation, isPeakVisible} from './fishLocation';
+import type {Endpoints} from './midline';
 import {toImagePoint} from './view';
 
 /** In fish lengths. The mask cannot tell a gap narrower than this from no gap. */
@@ -11,6 +12,7 @@ const END_LENGTH = 0.1;
 /** True when the snout or the tail is hidden, or reaches the image's border. */
 export const isFishCutOff = (
   {maps, region, snout, tail}: FishLocation,
+  refinedEndpoints: Endpoints,
   {width, height}: Pick<RgbImage, 'width' | 'height'>,
 ): boolean => {
   if (![snout, tail].every(isPeakVisible)) {
@@ -18,10 +20,8 @@ export const isFishCutOff = (
   }
   const length = getDistance(snout.point, tail.point);
   const margin = BORDER_MARGIN * length * maps.view.scale;
-  const isAtBorder = (mapPoint: Point) => {
-    const {x, y} = toImagePoint(maps.view, mapPoint);
-    return Math.min(x, y, width - 1 - x, height - 1 - y) < margin;
-  };
+  const isAtBorder = ({x, y}: Point) =>
+    Math.min(x, y, width - 1 - x, height - 1 - y) < margin;
 
   const direction = getDirection(snout.point, tail.point);
   const projections = region.map(({x, y}) => x * direction.x + y * direction.y);
@@ -31,5 +31,9 @@ export const isFishCutOff = (
     (_, index) =>
       projections[index] < headLimit || projections[index] > tailLimit,
   );
-  return [snout.point, tail.point, ...endPixels].some(isAtBorder);
+  return [
+    refinedEndpoints.snout,
+    refinedEndpoints.tail,
+    ...endPixels.map(pixel => toImagePoint(maps.view, pixel)),
+  ].some(isAtBorder);
 };

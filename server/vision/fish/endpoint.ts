@@ -1,15 +1,27 @@
-import {interpolatePoint, offsetPoint} from '../geometry';
+import {getCentroid, interpolatePoint, offsetPoint} from '../geometry';
+import {clampValue} from '../statistics';
 import type {Point} from '../types';
 import {findPeak} from './fishLocation';
 import type {PredictMaps} from './fishNetwork';
 import type {FishEnd} from './midline';
-import {findLargestRegion, getValue, type ScalarMap} from './scalarMap';
+import {
+  findLargestRegion,
+  getValue,
+  MASK_THRESHOLD,
+  type ScalarMap,
+} from './scalarMap';
 import {toImagePoint} from './view';
 
 const VIEW_SIZE = {width: 161, height: 225};
-const VIEW_FISH_LENGTH_PX = 500;
-/** Lower than elsewhere, because the mask fades where a tip is thinner than its pixels. */
-const TIP_THRESHOLD = 0.3;
+/** The mean of two magnifications depends less on how a tip falls on the network's pixel grid. */
+const VIEW_FISH_LENGTHS_PX = [475, 525];
+/**
+ * In view pixels. The endpoint network learns a mask that is dilated by 6, so that a thin tip is
+ * wider than its pixels, and predicts half a pixel less at a tip.
+ */
+const MASK_DILATION_PX = 5.5;
+/** The weight of this view's heatmap peak against the crop's. */
+const PEAK_WEIGHT = 0.75;
 
 // These are in fish lengths.
 const VIEW_INSET = 0.07;
@@ -30,14 +42,14 @@ interface EndpointEstimate {
 
 /** Returns the largest value of sign * x on the edge of the mask, to a fraction of a pixel. */
 const measureExtent = (mask: ScalarMap, sign: 1 | -1): number =>
-  findLargestRegion(mask, TIP_THRESHOLD).reduce((extent, {x, y}) => {
+  findLargestRegion(mask).reduce((extent, {x, y}) => {
     const inside = getValue(mask, x, y);
     const outside = getValue(mask, x + sign, y);
-    return outside > TIP_THRESHOLD
+    return outside > MASK_THRESHOLD
       ? extent
       : Math.max(
           extent,
-          sign * x + (inside - TIP_THRESHOLD) / (inside - outside),
+          sign * x + (inside - MASK_THRESHOLD) / (inside - outside),
         );
   }, -Infinity);
 
@@ -45,19 +57,19 @@ const measureExtent = (mask: ScalarMap, sign: 1 | -1): number =>
 const getTipCorrection = (tipDistance: number): number =>
   tipDistance < -MAX_TIP_SHORTFALL
     ? 0
-    : Math.min(Math.max(tipDistance, -MAX_TIP_CORRECTION), MAX_TIP_CORRECTION);
+    : clampValue(tipDistance, -MAX_TIP_CORRECTION, MAX_TIP_CORRECTION);
 
-/** Magnifies one end of the fish and moves its endpoint level with the outermost tip, as a measuring board would. */
-export const refineEndpoint = async (
+const locateEndpoint = async (
   predictMaps: PredictMaps,
   {end, point, outward, fishLength}: EndpointEstimate,
+  viewFishLength: number,
 ): Promise<Point> => {
   // The network expects the snout on the left and the tail on the right.
   const sign = end === 'snout' ? -1 : 1;
   const {view, mask, snoutHeatmap, tailHeatmap} = await predictMaps({
     centre: offsetPoint(point, outward, -VIEW_INSET * fishLength),
     direction: {x: sign * outward.x, y: sign * outward.y},
-    scale: fishLength / VIEW_FISH_LENGTH_PX,
+    scale: fishLength / viewFishLength,
     ...VIEW_SIZE,
   });
   const mapFishLength = fishLength / view.scale;
@@ -71,9 +83,23 @@ export const refineEndpoint = async (
     estimate,
     PRIOR_DEVIATION * mapFishLength,
   ).point;
-  const mean = interpolatePoint(estimate, peak, 0.5);
-  const tipDistance = measureExtent(mask, sign) - sign * mean.x;
+  const mean = interpolatePoint(estimate, peak, PEAK_WEIGHT);
+  const dilation = (MASK_DILATION_PX / viewFishLength) * mapFishLength;
+  const tipDistance = measureExtent(mask, sign) - dilation - sign * mean.x;
   const correction =
     getTipCorrection(tipDistance / mapFishLength) * mapFishLength;
   return toImagePoint(view, {x: mean.x + sign * correction, y: mean.y});
 };
+
+/** Magnifies one end of the fish and moves its endpoint level with the outermost tip, as a measuring board would. */
+export const refineEndpoint = async (
+  predictMaps: PredictMaps,
+  estimate: EndpointEstimate,
+): Promise<Point> =>
+  getCentroid(
+    await Promise.all(
+      VIEW_FISH_LENGTHS_PX.map(viewFishLength =>
+        locateEndpoint(predictMaps, estimate, viewFishLength),
+      ),
+    ),
+  );

@@ -50,20 +50,43 @@ test.each([50, 180, 270])(
   },
 );
 
-test('finds a fish that spans a fifth of the frame', async () => {
+test.each([
+  [0, 0],
+  [1100, 100],
+  [700, 500],
+  [1340, 1000],
+])(
+  'measures a fish that spans a fifth of the frame, at (%d, %d)',
+  async (left, top) => {
+    const fish = await detectInEditedImage(photo =>
+      photo.resize(512).extend({
+        left,
+        right: 1340 - left,
+        top,
+        bottom: 1000 - top,
+        background: 'slategray',
+      }),
+    );
+
+    expect(
+      Math.abs(getPolylineLength(fish!.midline) / (LENGTH / 4) - 1),
+    ).toBeLessThan(0.02);
+  },
+);
+
+test('measures one fish of a row of three', async () => {
+  const strip = await fromRgbImage(bassImage)
+    .extract({left: 0, top: 380, width: 2048, height: 512})
+    .png()
+    .toBuffer();
+
   const fish = await detectInEditedImage(photo =>
-    photo.resize(512).extend({
-      left: 1100,
-      right: 240,
-      top: 100,
-      bottom: 900,
-      background: 'slategray',
-    }),
+    photo.composite([{input: strip, tile: true, gravity: 'north'}]),
   );
 
-  expect(
-    Math.abs(getPolylineLength(fish!.midline) / (LENGTH / 4) - 1),
-  ).toBeLessThan(0.02);
+  expect(Math.abs(getPolylineLength(fish!.midline) / LENGTH - 1)).toBeLessThan(
+    0.02,
+  );
 });
 
 test('accepts a fish that almost fills the frame', async () => {

@@ -2,12 +2,15 @@ import {getCentroid, getDistance} from '../geometry';
 import {getMean} from '../statistics';
 import type {Point} from '../types';
 import type {FishMaps} from './fishNetwork';
+import type {Endpoints} from './midline';
 import {
   findLargestRegion,
+  getRegionMean,
   getValue,
   MASK_THRESHOLD,
   type ScalarMap,
 } from './scalarMap';
+import {toImagePoint} from './view';
 
 const MIN_REGION_PIXEL_COUNT = 20;
 const MIN_LENGTH_PX = 6;
@@ -33,6 +36,18 @@ export interface FishLocation {
 
 export const isPeakVisible = ({score}: Peak): boolean =>
   score >= MIN_VISIBLE_PEAK_SCORE;
+
+export const getConfidence = ({maps, region}: FishLocation): number =>
+  getRegionMean(maps.mask, region);
+
+export const getImageEndpoints = ({
+  maps,
+  snout,
+  tail,
+}: FishLocation): Endpoints => ({
+  snout: toImagePoint(maps.view, snout.point),
+  tail: toImagePoint(maps.view, tail.point),
+});
 
 /** Finds the heatmap's highest peak under a Gaussian prior, to a fraction of a pixel. */
 export const findPeak = (

@@ -1,7 +1,6 @@
 import {type InferenceSession, Tensor} from 'onnxruntime-node';
-import type {RgbImage} from '../types';
 import type {ScalarMap} from './scalarMap';
-import {renderView, type View} from './view';
+import type {View} from './view';
 
 const OUTPUT_STRIDE = 2;
 
@@ -24,15 +23,11 @@ export type PredictMaps = (view: View) => Promise<FishMaps>;
 /** The view's width and height must be of the form 32n + 1. */
 export const runFishNetwork = async (
   session: InferenceSession,
-  image: RgbImage,
   view: View,
+  pixels: Float32Array,
 ): Promise<FishMaps> => {
   const outputs = await session.run({
-    image: new Tensor('float32', renderView(image, view), [
-      view.height,
-      view.width,
-      3,
-    ]),
+    image: new Tensor('float32', pixels, [view.height, view.width, 3]),
   });
   const [height, width] = outputs.mask.dims;
   const readMap = (name: string): ScalarMap => ({

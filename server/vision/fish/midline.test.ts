@@ -8,7 +8,8 @@ const LENGTH = 200;
 
 /**
  * An elliptical body around a spine that is a circular arc of LENGTH, whose ends differ in direction
- * by bendAngle. The snout and the tail lie humpHeight from the spine, towards the belly.
+ * by bendAngle. The snout and the tail lie humpHeight from the spine, towards the belly. As on a
+ * real fish, the hump peaks a third of the way from the snout.
  */
 const createFish = ({
   bendAngle = 1e-6,
@@ -27,17 +28,18 @@ const createFish = ({
   };
   const region: Point[] = [];
   for (let along = -LENGTH / 2; along <= LENGTH / 2; along++) {
-    const squaredPosition = ((2 * along) / LENGTH) ** 2;
-    const halfDepth = Math.round((Math.sqrt(1 - squaredPosition) * depth) / 2);
+    const position = (2 * along) / LENGTH;
+    const halfDepth = Math.round((Math.sqrt(1 - position ** 2) * depth) / 2);
+    const humpProfile = (1 - position ** 2) * (1 - 1.2 * position);
     for (let across = -halfDepth; across <= halfDepth; across++) {
-      region.push(toPoint(along, across - humpHeight * squaredPosition));
+      region.push(toPoint(along, across + humpHeight * (humpProfile - 1)));
     }
   }
   return {
     region,
     snout: toPoint(-LENGTH / 2, -humpHeight),
     tail: toPoint(LENGTH / 2, -humpHeight),
-    backSide: Math.sign(humpHeight),
+    uprightProbability: (1 - Math.sign(humpHeight)) / 2,
   };
 };
 
@@ -101,6 +103,16 @@ describe('the midline of an estimated bend', () => {
       expect(getLengthError(fish)).toBeLessThan(0.005);
     },
   );
+
+  it('changes by under 0.1% as the likelier side of the back changes', () => {
+    const fish = createFish({bendAngle: 0.9, depth: 70, humpHeight: 7});
+    const getLength = (uprightProbability: number) =>
+      getPolylineLength(getMidline({...fish, uprightProbability}));
+
+    expect(Math.abs(getLength(0.49) - getLength(0.51))).toBeLessThan(
+      0.001 * LENGTH,
+    );
+  });
 
   it('spans a part of the body that is missing from the region', () => {
     const fish = createFish({});

@@ -1,3 +1,4 @@
+import {getMean} from '../statistics';
 import type {Point} from '../types';
 
 export const MASK_THRESHOLD = 0.5;
@@ -16,6 +17,9 @@ export const getValue = (
   y: number,
 ): number =>
   x >= 0 && y >= 0 && x < width && y < height ? values[y * width + x] : 0;
+
+export const getRegionMean = (map: ScalarMap, region: Point[]): number =>
+  getMean(region.map(({x, y}) => getValue(map, x, y)));
 
 export const interpolateValue = (map: ScalarMap, {x, y}: Point): number => {
   const column = Math.floor(x);
@@ -57,6 +61,9 @@ export const findLargestRegion = (
   let largestRegion: Point[] = [];
   for (let y = 0; y < mask.height; y++) {
     for (let x = 0; x < mask.width; x++) {
+      if (getValue(unvisited, x, y) <= threshold) {
+        continue;
+      }
       const region = fillRegion(x, y);
       if (region.length > largestRegion.length) {
         largestRegion = region;

@@ -26,31 +26,35 @@ export const toImagePoint = (view: View, {x, y}: Point): Point => {
   return offsetPoint(pointOnAxis, getNormal(view.direction), across);
 };
 
-/** Adds the bilinearly interpolated color at (x, y) to the three sums from sumIndex. */
-const accumulateColor = (
+/** Adds the bilinearly interpolated color at start + n * step to pixel n of the row. */
+const accumulateRow = (
   {data, width, height}: RgbImage,
-  x: number,
-  y: number,
-  sums: Float32Array,
-  sumIndex: number,
+  start: Point,
+  step: Point,
+  row: Float32Array,
 ) => {
-  if (x < 0 || y < 0 || x >= width - 1 || y >= height - 1) {
+  const stride = width * 3;
+  for (let column = 0; column * 3 < row.length; column++) {
+    const x = start.x + column * step.x;
+    const y = start.y + column * step.y;
+    const isInside = x >= 0 && y >= 0 && x < width - 1 && y < height - 1;
+    const rightWeight = x - floor(x);
+    const bottomWeight = y - floor(y);
+    const pixelIndex = floor(y) * stride + floor(x) * 3;
     for (let channel = 0; channel < 3; channel++) {
-      sums[sumIndex + channel] += BORDER_VALUE;
+      let value = BORDER_VALUE;
+      if (isInside) {
+        const topIndex = pixelIndex + channel;
+        const bottomIndex = topIndex + stride;
+        const top =
+          data[topIndex] + (data[topIndex + 3] - data[topIndex]) * rightWeight;
+        const bottom =
+          data[bottomIndex] +
+          (data[bottomIndex + 3] - data[bottomIndex]) * rightWeight;
+        value = top + (bottom - top) * bottomWeight;
+      }
+      row[column * 3 + channel] += value;
     }
-    return;
-  }
-  const column = floor(x);
-  const row = floor(y);
-  for (let channel = 0; channel < 3; channel++) {
-    const topIndex = (row * width + column) * 3 + channel;
-    const bottomIndex = topIndex + width * 3;
-    const top =
-      data[topIndex] + (data[topIndex + 3] - data[topIndex]) * (x - column);
-    const bottom =
-      data[bottomIndex] +
-      (data[bottomIndex + 3] - data[bottomIndex]) * (x - column);
-    sums[sumIndex + channel] += top + (bottom - top) * (y - row);
   }
 };
 
@@ -59,25 +63,21 @@ export const renderView = (image: RgbImage, view: View): Float32Array => {
   const {direction, scale, width, height} = view;
   const samplesPerSide = Math.ceil(scale / 2);
   const sampleCount = samplesPerSide ** 2;
-  const sampleOrigins = Array.from({length: sampleCount}, (_, index) =>
-    toImagePoint(view, {
-      x: ((index % samplesPerSide) + 0.5) / samplesPerSide - 0.5,
-      y: (floor(index / samplesPerSide) + 0.5) / samplesPerSide - 0.5,
-    }),
-  );
-  const stepX = direction.x * scale;
-  const stepY = direction.y * scale;
-  const sums = new Float32Array(width * height * 3);
-  for (let row = 0; row < height; row++) {
-    for (const origin of sampleOrigins) {
-      const startX = origin.x - row * stepY;
-      const startY = origin.y + row * stepX;
-      for (let column = 0; column < width; column++) {
-        const x = startX + column * stepX;
-        const y = startY + column * stepY;
-        accumulateColor(image, x, y, sums, (row * width + column) * 3);
-      }
+  const sampleOffsets = Array.from({length: sampleCount}, (_, index) => ({
+    x: ((index % samplesPerSide) + 0.5) / samplesPerSide - 0.5,
+    y: (floor(index / samplesPerSide) + 0.5) / samplesPerSide - 0.5,
+  }));
+  const step = {x: direction.x * scale, y: direction.y * scale};
+  const pixels = new Float32Array(width * height * 3);
+  for (let y = 0; y < height; y++) {
+    const row = pixels.subarray(y * width * 3, (y + 1) * width * 3);
+    for (const offset of sampleOffsets) {
+      const start = toImagePoint(view, {x: offset.x, y: y + offset.y});
+      accumulateRow(image, start, step, row);
     }
   }
-  return sums.map(sum => sum / sampleCount);
+  for (let index = 0; index < pixels.length; index++) {
+    pixels[index] /= sampleCount;
+  }
+  return pixels;
 };

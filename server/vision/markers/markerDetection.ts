@@ -1,4 +1,4 @@
-import type {Point} from '../types';
+import type {MapToPlane, Point} from '../types';
 
 export interface MarkerDetection {
   centre: Point;
@@ -6,7 +6,7 @@ export interface MarkerDetection {
   sizePx: number;
   outline: Point[];
   /** Maps a pixel to millimetres in the marker's plane. */
-  mapToPlane: (point: Point) => Point;
+  mapToPlane: MapToPlane;
   /** The relative error of mapToPlane's scale around a pixel, at 95% confidence. */
   getScaleTolerance: (point: Point) => number;
 }
