@@ -183,18 +183,26 @@ describe('fingerprints', () => {
     );
   });
 
-  test('another bass in an otherwise identical picture is different', async () => {
+  const replaceFish = async (sampleName: string) => {
     const region = {left: 250, top: 380, width: 1600, height: 620};
-    const otherBass = await sharp(getSamplePath('bass-no-marker.jpg'))
+    const input = await sharp(getSamplePath(sampleName))
       .extract(region)
       .toBuffer();
+    return sharp(BASS_PATH).composite([
+      {input, left: region.left, top: region.top},
+    ]);
+  };
 
-    expect(
-      await compareWithBass(
-        sharp(BASS_PATH).composite([
-          {input: otherBass, left: region.left, top: region.top},
-        ]),
-      ),
-    ).toBe('different');
+  test('another fish in an otherwise identical picture is different', async () => {
+    const photo = await replaceFish('pike-ball67.jpg');
+
+    expect(await compareWithBass(photo)).toBe('different');
+  });
+
+  // Every drawn bass has the same outline, fins and shading, so two of them can be look-alikes.
+  test('another bass in an otherwise identical picture is not the same picture', async () => {
+    const photo = await replaceFish('bass-no-marker.jpg');
+
+    expect(await compareWithBass(photo)).not.toBe('same_picture');
   });
 });
