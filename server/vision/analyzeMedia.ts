@@ -6,14 +6,11 @@ import type {MeasureRequest} from './measurer';
 import {decodePhoto} from './media/decodePhoto';
 import {readMediaInfo} from './media/inspectMedia';
 import {sampleVideoFrames} from './media/sampleVideoFrames';
-import type {FishDetection, RgbImage, SpeciesPrediction} from './types';
+import type {SpeciesClassifier} from './species/speciesClassifier';
+import type {SpeciesPrediction} from './types';
 
-export interface VisionModels extends MarkerDetector, FishDetector {
-  classifySpecies(
-    image: RgbImage,
-    fish: FishDetection,
-  ): Promise<SpeciesPrediction[]>;
-}
+export interface VisionModels
+  extends MarkerDetector, FishDetector, SpeciesClassifier {}
 
 export type MediaAnalysis = FrameResult & {
   /** Empty when no fish was found. */

@@ -14,15 +14,16 @@ import torch
 from fish import datasets
 from fish.annotation import FishAnnotation, select_largest_component
 from fish.network import MASK, OUTPUT_STRIDE, load_network
+from fish.poses import VIEW_SIZES
 
-INPUT_SIZE = 193
+INPUT_SIZE = VIEW_SIZES["frame"]
 MINIMUM_PROBABILITY = 0.95
 MINIMUM_REGION_AREA = 150
 
 
 def find_false_fish(network, image):
     """Returns the two ends of the largest region that the network takes for a fish, or None."""
-    resized = cv2.resize(image, (INPUT_SIZE, INPUT_SIZE), interpolation=cv2.INTER_AREA)
+    resized = cv2.resize(image, INPUT_SIZE, interpolation=cv2.INTER_AREA)
     with torch.no_grad():
         logits = network(torch.from_numpy(resized)[None].permute(0, 3, 1, 2).float())
     region = select_largest_component(logits[0, MASK].sigmoid().numpy() > MINIMUM_PROBABILITY)

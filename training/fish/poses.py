@@ -42,6 +42,10 @@ class Pose:
         return cv2.merge([along, across + self.wave_amplitude * np.sin(2 * np.pi * along)])
 
 
+def build_rotation_matrix(angle):
+    return np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
+
+
 def sample_pose(rng, view, bend_probability):
     size = np.array(VIEW_SIZES[view])
     anchor_along = 0
@@ -56,7 +60,7 @@ def sample_pose(rng, view, bend_probability):
         length, angle = rng.uniform(440, 560), rng.normal(0, 0.12)
         anchor_along = rng.choice([-0.43, 0.43], p=[0.4, 0.6])
         anchor = size / 2 + rng.normal(0, 11, 2)
-    rotation = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
+    rotation = build_rotation_matrix(angle)
     shear = np.array([[1, rng.normal(0, 0.06)], [0, 1]])
     maximum_curvature = 1.1 if rng.random() < bend_probability else 0.15
     pose = Pose(
@@ -74,7 +78,7 @@ def sample_neighbor_pose(rng, pose, side):
     """Returns the pose of a fish that lies beside the one in `pose`; `side` is 1 or -1."""
     angle = rng.normal(0, 0.1) + np.pi * (rng.random() < 0.25)
     scale = rng.uniform(0.7, 1.1)
-    rotation = np.array([[np.cos(angle), -np.sin(angle)], [np.sin(angle), np.cos(angle)]])
+    rotation = build_rotation_matrix(angle)
     center = pose.to_pixels(rng.normal(0, 0.08), side * rng.uniform(0.2, 0.4))
     transform = np.column_stack([scale * rotation @ pose.transform[:, :2], center])
     return replace(pose, transform=transform, length=scale * pose.length)

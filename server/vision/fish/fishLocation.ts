@@ -7,7 +7,6 @@ import {
   findLargestRegion,
   getRegionMean,
   getValue,
-  MASK_THRESHOLD,
   type ScalarMap,
 } from './scalarMap';
 import {toImagePoint} from './view';
@@ -108,11 +107,8 @@ const extrapolateEndpoints = (
 };
 
 /** Locates the largest fish. The position map ties the endpoints to that fish when there are several. */
-export const locateFish = (
-  maps: FishMaps,
-  maskThreshold = MASK_THRESHOLD,
-): FishLocation | null => {
-  const region = findLargestRegion(maps.mask, maskThreshold);
+export const locateFish = (maps: FishMaps): FishLocation | null => {
+  const region = findLargestRegion(maps.mask);
   if (region.length < MIN_REGION_PIXEL_COUNT) {
     return null;
   }

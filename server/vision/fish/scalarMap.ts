@@ -32,14 +32,11 @@ export const interpolateValue = (map: ScalarMap, {x, y}: Point): number => {
   );
 };
 
-/** Returns the pixels of the largest 4-connected region above the threshold. */
-export const findLargestRegion = (
-  mask: ScalarMap,
-  threshold = MASK_THRESHOLD,
-): Point[] => {
+/** Returns the pixels of the largest 4-connected region above MASK_THRESHOLD. */
+export const findLargestRegion = (mask: ScalarMap): Point[] => {
   const unvisited = {...mask, values: mask.values.slice()};
   const visitPixel = (region: Point[], x: number, y: number) => {
-    if (getValue(unvisited, x, y) > threshold) {
+    if (getValue(unvisited, x, y) > MASK_THRESHOLD) {
       unvisited.values[y * mask.width + x] = 0;
       region.push({x, y});
     }
@@ -61,7 +58,7 @@ export const findLargestRegion = (
   let largestRegion: Point[] = [];
   for (let y = 0; y < mask.height; y++) {
     for (let x = 0; x < mask.width; x++) {
-      if (getValue(unvisited, x, y) <= threshold) {
+      if (getValue(unvisited, x, y) <= MASK_THRESHOLD) {
         continue;
       }
       const region = fillRegion(x, y);

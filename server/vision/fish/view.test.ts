@@ -1,19 +1,7 @@
+import {createCoordinateImage} from '../../../dev/samples/coordinateImage';
 import {renderView, toImagePoint, type View} from './view';
 
-const SIZE = 200;
-
-/** Each pixel's red is its x and its green is its y. */
-const coordinateImage = {
-  width: SIZE,
-  height: SIZE,
-  data: Uint8Array.from(
-    Array.from({length: SIZE * SIZE}, (_, index) => [
-      index % SIZE,
-      Math.floor(index / SIZE),
-      0,
-    ]).flat(),
-  ),
-};
+const coordinateImage = createCoordinateImage(200, 200);
 
 const createView = (overrides: Partial<View>): View => ({
   centre: {x: 90.5, y: 110.25},

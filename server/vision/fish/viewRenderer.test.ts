@@ -1,22 +1,9 @@
+import {createCoordinateImage} from '../../../dev/samples/coordinateImage';
 import {renderView} from './view';
 import {createViewRenderer} from './viewRenderer';
 
 /** Neither side is a multiple of the reduction factor. */
-const WIDTH = 253;
-const HEIGHT = 202;
-
-/** Each pixel's red is its x and its green is its y. */
-const coordinateImage = {
-  width: WIDTH,
-  height: HEIGHT,
-  data: Uint8Array.from(
-    Array.from({length: WIDTH * HEIGHT}, (_, index) => [
-      index % WIDTH,
-      Math.floor(index / WIDTH),
-      0,
-    ]).flat(),
-  ),
-};
+const coordinateImage = createCoordinateImage(253, 202);
 
 test.each([3, 4, 9.5])(
   'samples within 0.6 px of the full-size image at scale %d',

@@ -4,7 +4,7 @@ import {renderView, type View} from './view';
 
 const REDUCTION_FACTOR = 4;
 
-export type RenderView = (view: View) => Float32Array;
+type RenderView = (view: View) => Float32Array;
 
 /** Pads the image to a multiple of REDUCTION_FACTOR, so that both axes are reduced by exactly that factor. */
 const reduceImage = async (image: RgbImage): Promise<RgbImage> => {

@@ -1,4 +1,5 @@
 import type {Sharp} from 'sharp';
+import {clampValue} from '../statistics';
 import type {Point} from '../types';
 
 export interface GrayImage {
@@ -20,8 +21,8 @@ export const sampleGray = (
   {data, width, height}: GrayImage,
   point: Point,
 ): number => {
-  const x = Math.min(Math.max(point.x, 0), width - 1);
-  const y = Math.min(Math.max(point.y, 0), height - 1);
+  const x = clampValue(point.x, 0, width - 1);
+  const y = clampValue(point.y, 0, height - 1);
   const left = Math.floor(x);
   const right = Math.ceil(x);
   const topRow = Math.floor(y) * width;

@@ -1,4 +1,5 @@
 import sharp, {type Sharp} from 'sharp';
+import {clampValue} from '../statistics';
 import type {Point, RgbImage} from '../types';
 
 export type Color = [red: number, green: number, blue: number];
@@ -25,8 +26,8 @@ export const sampleColor = (
   {data, width, height}: RgbImage,
   point: Point,
 ): Color => {
-  const x = Math.min(Math.max(point.x, 0), width - 1);
-  const y = Math.min(Math.max(point.y, 0), height - 1);
+  const x = clampValue(point.x, 0, width - 1);
+  const y = clampValue(point.y, 0, height - 1);
   const topLeft = (Math.floor(y) * width + Math.floor(x)) * 3;
   const rightWeight = x % 1;
   const bottomWeight = y % 1;
