@@ -51,10 +51,16 @@ export class HeadlessPhone {
 
   /** Kills the app, so that nothing it still does is stored, and launches it again. */
   async restart(): Promise<void> {
-    const killedProcess = this.process;
-    const databasesSaved = killedProcess.saveDatabases();
+    await Promise.all([
+      this.process.saveDatabases(),
+      this.restartWithRollback(),
+    ]);
+  }
+
+  /** Restarts with the current files but the databases of the last launch, as a power cut can. */
+  async restartWithRollback(): Promise<void> {
     this.storage = copyPhoneStorage(this.storage);
-    await Promise.all([databasesSaved, killedProcess.session.close()]);
+    await this.session.close();
     this.process = this.createProcess();
     await this.session.restore();
   }

@@ -100,6 +100,39 @@ test('a retake keeps the notes of the earlier catch', async () => {
   expect(fixture.listServerCatches()).toMatchObject([{notes: 'On a spinner'}]);
 });
 
+describe('when the database rolls back to before the downscale', () => {
+  const captureAndRollBack = async () => {
+    const {phone} = fixture;
+    const catchId = await phone.capture(await createPlainJpeg());
+    await phone.restart();
+    await phone.waitUntilIdle();
+    await phone.restartWithRollback();
+    await phone.waitUntilIdle();
+    return catchId;
+  };
+
+  test('a pending catch is measured from its downscaled picture', async () => {
+    const {phone} = fixture;
+    phone.setOnline(false);
+    const catchId = await captureAndRollBack();
+
+    phone.setOnline(true);
+    await phone.waitUntilIdle();
+
+    expect(fixture.listServerCatches()).toMatchObject([
+      {id: catchId, status: 'measured'},
+    ]);
+  });
+
+  test('an uploaded catch keeps its picture', async () => {
+    const {phone} = fixture;
+
+    const localCatch = await phone.findCatch(await captureAndRollBack());
+
+    expect(phone.storage.files.has(localCatch!.pictureFileName!)).toBe(true);
+  });
+});
+
 describe('on a full disk', () => {
   test('a capture rejects with DiskFullError and leaves nothing behind', async () => {
     const {phone} = fixture;

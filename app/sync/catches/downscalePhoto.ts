@@ -17,37 +17,54 @@ const storeResizedCopy = async (
   await files.importFile(uri, targetName);
 };
 
-/** The full-size photo is deleted only after the row names its replacement. */
+/** Resolves to false if there is no space or memory for the picture and its thumbnail. */
+const storeDownscaledCopies = async (
+  resources: AccountResources,
+  catchId: string,
+): Promise<boolean> => {
+  const pictureFileName = getCatchFileName(resources, catchId, 'picture');
+  try {
+    await storeResizedCopy(
+      resources,
+      getCatchFileName(resources, catchId, 'capture'),
+      pictureFileName,
+      PICTURE_LONG_SIDE_PX,
+    );
+    await storeResizedCopy(
+      resources,
+      pictureFileName,
+      getCatchFileName(resources, catchId, 'thumbnail'),
+      THUMBNAIL_LONG_SIDE_PX,
+    );
+    return true;
+  } catch {
+    await resources.device.files.deletePath(pictureFileName);
+    return false;
+  }
+};
+
+/**
+ * The full-size photo is deleted only after the row names its replacement.
+ * A photo that cannot be downscaled is uploaded at full size.
+ */
 export const downscalePhotoOperation: OutboxOperation = {
   type: 'catch.downscale',
 
   send: async (resources, {subjectId: catchId}) => {
     const {database, device} = resources;
     const captureName = getCatchFileName(resources, catchId, 'capture');
-    const pictureFileName = getCatchFileName(resources, catchId, 'picture');
-    const thumbnailFileName = getCatchFileName(resources, catchId, 'thumbnail');
 
     if ((await findCatch(database, catchId))?.pictureFileName === captureName) {
-      try {
-        await storeResizedCopy(
-          resources,
-          captureName,
-          pictureFileName,
-          PICTURE_LONG_SIDE_PX,
-        );
-        await storeResizedCopy(
-          resources,
-          pictureFileName,
-          thumbnailFileName,
-          THUMBNAIL_LONG_SIDE_PX,
-        );
-      } catch {
-        // Without space or memory for a copy, the full-size photo is uploaded.
-        await device.files.deletePath(pictureFileName);
+      // A rolled-back row names a deleted photo, and then its copies are the only ones.
+      const hasCapture = await device.files.hasFile(captureName);
+      if (hasCapture && !(await storeDownscaledCopies(resources, catchId))) {
         return 'done';
       }
       const isUpdated = await writeBatch(database, batch =>
-        updateCatch(batch, catchId, {pictureFileName, thumbnailFileName}),
+        updateCatch(batch, catchId, {
+          pictureFileName: getCatchFileName(resources, catchId, 'picture'),
+          thumbnailFileName: getCatchFileName(resources, catchId, 'thumbnail'),
+        }),
       );
       if (!isUpdated) {
         await deleteCatchFiles(resources, catchId);
