@@ -10,7 +10,10 @@ export class DiskFullError extends Error {
  * names, never URIs, because iOS moves the root directory on an app update.
  */
 export interface Files {
-  /** Moves a temporary file from the camera or resizer to `name`, replacing any file there. */
+  /**
+   * Moves a temporary file from the camera or resizer to `name`, replacing any
+   * file there. Resolves once the file is flushed to disk.
+   */
   importFile(temporaryUri: string, name: string): Promise<void>;
   /** Deletes a temporary file that will not be imported. */
   deleteTemporaryFile(temporaryUri: string): Promise<void>;

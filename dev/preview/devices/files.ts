@@ -1,5 +1,6 @@
 import type {Files} from '../../../app/device/files';
 import {getPreviewSettings} from '../previewSettings';
+import {saveDatabases} from './databaseAdapter';
 import {readUri, type Disk} from './disk';
 
 export const createBrowserFiles = (disk: Disk): Files => {
@@ -22,7 +23,11 @@ export const createBrowserFiles = (disk: Disk): Files => {
       );
       return [...new Set(baseNames)];
     },
-    deletePath: name => disk.deleteBlobs([name, ...getDescendants(name)]),
+    deletePath: async name => {
+      // LokiJS saves on a timer, so a reload could restore a row that names these files.
+      await saveDatabases();
+      await disk.deleteBlobs([name, ...getDescendants(name)]);
+    },
     getFreeBytes: async () => {
       if (getPreviewSettings().isDiskFull) {
         return 0;
