@@ -148,6 +148,14 @@ test('Review shows "Measuring…" until the result arrives', async ({
   await expect(status).toBeHidden();
 });
 
+test('the length on the picture has its tolerance', async ({page, phone}) => {
+  await phone.capturePhoto(BASS_PATH);
+
+  await expect(page.getByTestId('measurement-overlay')).toContainText(
+    '19.7 in ± 0.4',
+  );
+});
+
 test('Review shows the weather with its credit', async ({page, phone}) => {
   await phone.capturePhoto(BASS_PATH);
 

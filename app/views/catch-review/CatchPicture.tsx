@@ -26,19 +26,20 @@ interface CatchPictureProps extends CatchProps {
 
 export const CatchPicture = ({fish, aspectRatio}: CatchPictureProps) => {
   const intl = useIntl();
-  const {formatLength} = useUnitFormat();
+  const {formatLength, formatTolerance} = useUnitFormat();
   const uri = useFileUri(fish.pictureFileName ?? fish.thumbnailFileName);
   const [isOverlayVisible, setIsOverlayVisible] = useState(true);
-  const {overlayGeometry, lengthMm, girthMm} = fish;
+  const {overlayGeometry, lengthMm, toleranceMm, girthMm} = fish;
 
   const renderOverlay = (frame: FrameSize) =>
     overlayGeometry &&
     lengthMm !== null &&
+    toleranceMm !== null &&
     girthMm !== null && (
       <MeasurementOverlay
         geometry={overlayGeometry}
         frame={frame}
-        lengthLabel={formatLength(lengthMm)}
+        lengthLabel={`${formatLength(lengthMm)} ${formatTolerance(toleranceMm)}`}
         girthLabel={intl.formatMessage(messages.girthLabel, {
           girth: formatLength(girthMm),
         })}
