@@ -10,6 +10,8 @@ export const RIM_RAY_COUNT = 120;
 /** A profile runs this many steps to each side of the expected edge. */
 const PROFILE_REACH_STEPS = 8;
 const GRADIENT_SPAN_STEPS = 2;
+const STEPS_PER_RADIUS = 80;
+const MIN_STEP_PX = 0.5;
 
 /** Keeps the noise of nearly black pixels from being amplified. */
 const LEVEL_OFFSET = 10;
@@ -18,8 +20,10 @@ const LEVEL_OFFSET = 10;
 const HALF_RANK_STEPS = 3;
 const MIN_PEAK_FRACTION = 0.4;
 
-export const getProfileStepPx = ({radius}: Ellipse): number =>
-  Math.max(0.5, radius / 80);
+export const getProfileStepPx = (
+  {radius}: Ellipse,
+  minStepPx: number,
+): number => Math.max(minStepPx, radius / STEPS_PER_RADIUS);
 
 /** Averages three neighbouring points along the rim, against noise and a tennis ball's fuzz. */
 const sampleArc = (
@@ -100,7 +104,7 @@ export const findRimPoints = (
   model: BallModel,
   ellipse: Ellipse,
 ): Point[] => {
-  const step = getProfileStepPx(ellipse);
+  const step = getProfileStepPx(ellipse, MIN_STEP_PX);
   return listAngles(RIM_RAY_COUNT).flatMap(angle => {
     const radius = getRadiusAt(ellipse, angle);
     const colors = Array.from(

@@ -11,6 +11,12 @@ import {
 import {locateEdges} from './rimModel';
 import {sampleRimProfiles} from './rimProfile';
 
+/**
+ * Applies only to a ball under 56 px across. Above that, a profile spans the same fraction
+ * of the ball at any resolution, so shading affects a photo and a video frame equally.
+ */
+const MIN_STEP_PX = 0.35;
+
 /** Keeps a few very clear sectors from outweighing the rest of the rim. */
 const MIN_SECTOR_DEVIATION_PX = 0.1;
 
@@ -26,7 +32,7 @@ export const refineBallSize = (
   model: BallModel,
   ellipse: Ellipse,
 ): Ellipse => {
-  const stepPx = getProfileStepPx(ellipse);
+  const stepPx = getProfileStepPx(ellipse, MIN_STEP_PX);
   const profiles = sampleRimProfiles(image, model, ellipse, stepPx);
   if (profiles.length === 0) {
     return ellipse;
