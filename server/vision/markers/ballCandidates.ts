@@ -29,55 +29,63 @@ interface Candidate extends Circle {
   score: number;
 }
 
+/** Each list starts with the disc that is most clearly of the ball's colour. */
+export interface BallCandidates {
+  /** The best discs above the smallest octave. */
+  largeDiscs: Circle[];
+  /** The largest radius of the smallest octave. */
+  maxSmallRadiusPx: number;
+  /** Also searches the smallest octave, which has three quarters of the pyramid's pixels. */
+  findAllDiscs: () => Circle[];
+}
+
 /** Adds an empty margin, so that a ring near the border needs no bounds checks. */
 const createPaddedMap = (
-  width: number,
-  height: number,
-  getValue: (x: number, y: number) => number,
+  innerWidth: number,
+  innerHeight: number,
 ): GrayImage => {
-  const paddedWidth = width + 2 * RING_MARGIN_PX;
-  const paddedHeight = height + 2 * RING_MARGIN_PX;
-  const data = new Uint8Array(paddedWidth * paddedHeight);
-  for (let y = 0; y < height; y++) {
-    for (let x = 0; x < width; x++) {
-      data[(y + RING_MARGIN_PX) * paddedWidth + x + RING_MARGIN_PX] = getValue(
-        x,
-        y,
-      );
-    }
-  }
-  return {data, width: paddedWidth, height: paddedHeight};
+  const width = innerWidth + 2 * RING_MARGIN_PX;
+  const height = innerHeight + 2 * RING_MARGIN_PX;
+  return {data: new Uint8Array(width * height), width, height};
 };
+
+const getPaddedIndex = ({width}: GrayImage, x: number, y: number): number =>
+  (y + RING_MARGIN_PX) * width + x + RING_MARGIN_PX;
 
 const createColorMap = (
   {data, width, height}: RgbImage,
   model: BallModel,
-): GrayImage =>
-  createPaddedMap(width, height, (x, y) => {
-    const index = (y * width + x) * 3;
-    return scoreSurfaceColor(
-      model,
-      data[index],
-      data[index + 1],
-      data[index + 2],
-    );
-  });
-
-const halveMap = ({data, width, height}: GrayImage): GrayImage =>
-  createPaddedMap(
-    Math.floor(width / 2) - RING_MARGIN_PX,
-    Math.floor(height / 2) - RING_MARGIN_PX,
-    (x, y) => {
-      const index = (2 * y + RING_MARGIN_PX) * width + 2 * x + RING_MARGIN_PX;
-      return (
-        (data[index] +
-          data[index + 1] +
-          data[index + width] +
-          data[index + width + 1]) /
-        4
+): GrayImage => {
+  const map = createPaddedMap(width, height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const index = (y * width + x) * 3;
+      map.data[getPaddedIndex(map, x, y)] = scoreSurfaceColor(
+        model,
+        data[index],
+        data[index + 1],
+        data[index + 2],
       );
-    },
-  );
+    }
+  }
+  return map;
+};
+
+const halveMap = (map: GrayImage): GrayImage => {
+  const {data} = map;
+  const width = Math.floor(map.width / 2) - RING_MARGIN_PX;
+  const height = Math.floor(map.height / 2) - RING_MARGIN_PX;
+  const halved = createPaddedMap(width, height);
+  for (let y = 0; y < height; y++) {
+    for (let x = 0; x < width; x++) {
+      const top = getPaddedIndex(map, 2 * x, 2 * y);
+      const bottom = top + map.width;
+      halved.data[getPaddedIndex(halved, x, y)] =
+        (data[top] + data[top + 1] + data[bottom] + data[bottom + 1]) / 4;
+    }
+  }
+  return halved;
+};
 
 const getRingOffsets = (radius: number, width: number): Int32Array =>
   Int32Array.from({length: DIRECTION_COUNT}, (_, index) => {
@@ -136,6 +144,18 @@ const findRings = (
   return candidates;
 };
 
+const findOctaveRings = (map: GrayImage, scale: number): Candidate[] =>
+  RING_RADII_PX.filter(radius => radius * scale >= MIN_RADIUS_PX).flatMap(
+    radius => findRings(map, radius, scale),
+  );
+
+const findPyramidRings = (map: GrayImage, scale: number): Candidate[] =>
+  Math.min(map.width, map.height) < 3 * RING_MARGIN_PX
+    ? []
+    : findOctaveRings(map, scale).concat(
+        findPyramidRings(halveMap(map), 2 * scale),
+      );
+
 const isSameDisc = (left: Circle, right: Circle): boolean =>
   getDistance(left.centre, right.centre) +
     Math.abs(left.radius - right.radius) <
@@ -162,11 +182,11 @@ const selectDistinctCandidates = (candidates: Candidate[]): Circle[] => {
   return selected;
 };
 
-/** Returns the discs of any size that are most clearly of the ball's colour, located to about a tenth of their radius. */
+/** Finds discs of the ball's colour, located to about a tenth of their radius. */
 export const findBallCandidates = async (
   image: RgbImage,
   model: BallModel,
-): Promise<Circle[]> => {
+): Promise<BallCandidates> => {
   const reduced = await toRgbImage(
     fromRgbImage(image).resize(SEARCH_LONG_SIDE_PX, SEARCH_LONG_SIDE_PX, {
       fit: 'inside',
@@ -174,17 +194,13 @@ export const findBallCandidates = async (
       kernel: 'linear',
     }),
   );
-  const candidateLists: Candidate[][] = [];
-  let map = createColorMap(reduced, model);
-  let scale = image.width / reduced.width;
-  while (Math.min(map.width, map.height) >= 3 * RING_MARGIN_PX) {
-    for (const radius of RING_RADII_PX) {
-      if (radius * scale >= MIN_RADIUS_PX) {
-        candidateLists.push(findRings(map, radius, scale));
-      }
-    }
-    map = halveMap(map);
-    scale *= 2;
-  }
-  return selectDistinctCandidates(candidateLists.flat());
+  const map = createColorMap(reduced, model);
+  const scale = image.width / reduced.width;
+  const largeRings = findPyramidRings(halveMap(map), 2 * scale);
+  return {
+    largeDiscs: selectDistinctCandidates(largeRings),
+    maxSmallRadiusPx: Math.max(...RING_RADII_PX) * scale,
+    findAllDiscs: () =>
+      selectDistinctCandidates(findOctaveRings(map, scale).concat(largeRings)),
+  };
 };

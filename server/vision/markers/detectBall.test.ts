@@ -62,6 +62,20 @@ test('takes the larger of two balls', async () => {
   expect(getSizeError(ball, 100)).toBeLessThan(0.01);
 });
 
+test('takes a larger ball in shade over a smaller one in full light', async () => {
+  const ball = await findBall(
+    `${ORANGE_BALL}<rect x="900" width="1148" height="1536" opacity="0.4"/>${drawBall('ball40', [700, 1200], 40)}`,
+  );
+
+  expect(getSizeError(ball, 100)).toBeLessThan(0.01);
+});
+
+test('finds a ball that only the smallest octave proposes', async () => {
+  const ball = await findBall(drawBall('ball40', [1100, 1200], 9));
+
+  expect(getSizeError(ball, 18)).toBeLessThan(0.05);
+});
+
 test('is less certain of a blurred ball', async () => {
   const sharpBall = (await findBall(ORANGE_BALL))!;
   const blurredBall = (await findBall(

@@ -32,6 +32,9 @@ const MIN_RIM_COVERAGE = 0.62;
 const CLEAR_RIM_COVERAGE = 0.8;
 const OUTLINE_POINT_COUNT = 32;
 
+/** A ball's radius over that of its candidate, which may be only the lit part. */
+const MAX_RADIUS_RATIO = 2;
+
 /** The error of the diameter for each pixel of blur, which mixes a ball's shading into its edge. */
 const BLUR_TOLERANCE = 0.7;
 /** The relative error of the diameter for each unit of rim coverage under CLEAR_RIM_COVERAGE. */
@@ -72,6 +75,7 @@ const isBall = (
 const isOverlapping = (left: Circle, right: Circle): boolean =>
   getDistance(left.centre, right.centre) < Math.max(left.radius, right.radius);
 
+/** May leave out a ball that is much smaller than another. */
 const findBalls = async (
   image: RgbImage,
   model: BallModel,
@@ -81,19 +85,37 @@ const findBalls = async (
     outlines.some(
       other => other.rimCoverage > rimCoverage && isOverlapping(other, circle),
     );
-
-  for (const candidate of await findBallCandidates(image, model)) {
+  const hasLargerBall = (candidateRadiusPx: number): boolean =>
+    outlines.some(
+      ({radius, rimCoverage}) =>
+        rimCoverage > CLEAR_RIM_COVERAGE &&
+        radius > MAX_RADIUS_RATIO * candidateRadiusPx,
+    );
+  const fitCandidate = (candidate: Circle): void => {
     if (
+      hasLargerBall(candidate.radius) ||
       hasClearerOutline(candidate, CLEAR_RIM_COVERAGE) ||
       getRequiredCoverage(image, model, candidate) === null
     ) {
-      continue;
+      return;
     }
     const outline = fitBallOutline(image, model, candidate);
     if (outline && isBall(image, model, outline)) {
       outlines.push(outline);
     }
+  };
+
+  const {largeDiscs, maxSmallRadiusPx, findAllDiscs} = await findBallCandidates(
+    image,
+    model,
+  );
+  // This is usually the ball, which makes the search of the smallest octave unnecessary.
+  const firstDisc = largeDiscs.at(0);
+  if (firstDisc) {
+    fitCandidate(firstDisc);
   }
+  const discs = hasLargerBall(maxSmallRadiusPx) ? largeDiscs : findAllDiscs();
+  discs.filter(disc => disc !== firstDisc).forEach(fitCandidate);
   return outlines.filter(
     outline => !hasClearerOutline(outline, outline.rimCoverage),
   );
