@@ -63,7 +63,9 @@ const findRayEdges = (
       strength > strengths[index - 1] &&
       strength >= strengths[index + 1]
         ? {
-            ...getPolarPoint({x: 0, y: 0}, angle, FIRST_STEP + index),
+            // voteForRadius reads a literal faster than an object built by spreading.
+            x: (FIRST_STEP + index) * Math.cos(angle),
+            y: (FIRST_STEP + index) * Math.sin(angle),
             weight: Math.sqrt(strength / strongest),
           }
         : [],

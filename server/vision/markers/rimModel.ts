@@ -4,7 +4,7 @@ import {type RimProfile, SAMPLE_POSITIONS} from './rimProfile';
 
 // The edge offsets and Gaussian blurs that are tried, in steps.
 const MAX_OFFSET = 4;
-const OFFSET_SPACING = 0.25;
+const OFFSET_SPACING = 0.5;
 const EDGE_OFFSETS = Array.from(
   {length: (2 * MAX_OFFSET) / OFFSET_SPACING + 1},
   (_, index) => index * OFFSET_SPACING - MAX_OFFSET,
