@@ -14,7 +14,7 @@ const SKIN_COLORS = ['#f1c2a5', '#dfa07a', '#c68654', '#9a5f38', '#5f3a24'];
 /** Two fingers of this width cover 72° of a rim, which is a fifth. */
 const FINGER_WIDTH_RADII = 2 * Math.sin(Math.PI / 10);
 
-export interface HeldBall {
+export interface RenderedBall {
   jpeg: Buffer;
   diameterPx: number;
 }
@@ -36,6 +36,10 @@ const drawFingers = (
   return `<linearGradient id="finger" x2="0" y2="1"><stop stop-opacity="0.3"/><stop offset="0.4" stop-opacity="0"/><stop offset="1" stop-opacity="0.45"/></linearGradient>
     <g transform="translate(${x} ${y}) scale(${radiusPx})">${fingers.join('')}</g>`;
 };
+
+export const addLensBlur = (deviationPx: number, markup: string): string =>
+  `<filter id="lens" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${deviationPx}"/></filter>
+    <g filter="url(#lens)">${markup}</g>`;
 
 /** Draws SVG markup over a picture that is resized to a scene's size, and returns a JPEG file. */
 export const drawOnPicture = (
@@ -59,14 +63,17 @@ export const renderHeldBall = async (
   background: string | Buffer,
   model: BallModel,
   seed: number,
-): Promise<HeldBall> => {
+): Promise<RenderedBall> => {
   const random = createRandom(seed);
   const centre: Coordinates = [random(350, 1700), random(300, 1250)];
   const radiusPx = random(32, 110);
   const jpeg = await drawOnPicture(
     background,
-    `<filter id="lens" color-interpolation-filters="sRGB"><feGaussianBlur stdDeviation="${random(0.6, 1.3)}"/></filter>
-    <g filter="url(#lens)">${drawBall(model, centre, radiusPx, random(1400, 2200))}${drawFingers(centre, radiusPx, random)}</g>`,
+    addLensBlur(
+      random(0.6, 1.3),
+      drawBall(model, centre, radiusPx, random(1400, 2200)) +
+        drawFingers(centre, radiusPx, random),
+    ),
   );
   return {jpeg, diameterPx: 2 * radiusPx};
 };

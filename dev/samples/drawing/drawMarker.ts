@@ -10,7 +10,7 @@ import {type Coordinates, defineBlur} from './svg';
 /** A phone's main camera: 28 mm in full-frame terms. */
 const DEFAULT_FOCAL_LENGTH_PX = 1650;
 
-const BALL_COLORS: Record<
+export const BALL_COLORS: Record<
   BallModel,
   [lit: string, base: string, shaded: string]
 > = {
@@ -38,22 +38,33 @@ export const drawBar = (): string => {
   </g>`;
 };
 
-/** Draws a sphere as a camera sees it: stretched away from the scene's centre, with radiusPx across. */
-export const drawBall = (
-  model: BallModel,
+/**
+ * Draws a sphere as a camera sees it: stretched away from the scene's centre, with radiusPx across.
+ * faceMarkup draws its face as a unit circle.
+ */
+export const drawSphere = (
+  faceMarkup: string,
   [x, y]: Coordinates,
   radiusPx: number,
-  focalLengthPx = DEFAULT_FOCAL_LENGTH_PX,
+  focalLengthPx: number,
 ): string => {
-  const [lit, base, shaded] = BALL_COLORS[model];
   const offsetX = x - SCENE_WIDTH / 2;
   const offsetY = y - SCENE_HEIGHT / 2;
   const degrees = (Math.atan2(offsetY, offsetX) * 180) / Math.PI;
   const stretch = Math.hypot(1, Math.hypot(offsetX, offsetY) / focalLengthPx);
   return `${defineBlur('ball-shadow', radiusPx * 0.13)}
-  <radialGradient id="ball" cx="0.38" cy="0.32" r="0.72"><stop stop-color="${lit}"/><stop offset="0.45" stop-color="${base}"/><stop offset="1" stop-color="${shaded}"/></radialGradient>
   <circle cx="${x + radiusPx * 0.22}" cy="${y + radiusPx * 0.32}" r="${radiusPx}" opacity="0.5" filter="url(#ball-shadow)"/>
-  <g transform="translate(${x} ${y}) rotate(${degrees}) scale(${radiusPx * stretch} ${radiusPx}) rotate(${-degrees})">
-    <circle r="1" fill="url(#ball)"/>${model === 'ball67' ? TENNIS_SEAMS : ''}
-  </g>`;
+  <g transform="translate(${x} ${y}) rotate(${degrees}) scale(${radiusPx * stretch} ${radiusPx}) rotate(${-degrees})">${faceMarkup}</g>`;
+};
+
+export const drawBall = (
+  model: BallModel,
+  centre: Coordinates,
+  radiusPx: number,
+  focalLengthPx = DEFAULT_FOCAL_LENGTH_PX,
+): string => {
+  const [lit, base, shaded] = BALL_COLORS[model];
+  const faceMarkup = `<radialGradient id="ball" cx="0.38" cy="0.32" r="0.72"><stop stop-color="${lit}"/><stop offset="0.45" stop-color="${base}"/><stop offset="1" stop-color="${shaded}"/></radialGradient>
+    <circle r="1" fill="url(#ball)"/>${model === 'ball67' ? TENNIS_SEAMS : ''}`;
+  return drawSphere(faceMarkup, centre, radiusPx, focalLengthPx);
 };

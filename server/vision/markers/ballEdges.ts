@@ -1,6 +1,6 @@
 import type {BallModel} from '@tailspan/core/markers/markerModels';
 import {type Color, isInsideImage, sampleColor} from '../media/rgbImage';
-import {getMean} from '../statistics';
+import {clampValue, getMean} from '../statistics';
 import type {Point, RgbImage} from '../types';
 import {isSurfaceBoundary} from './ballColor';
 import {type Ellipse, getPolarPoint, getRadiusAt, listAngles} from './ellipse';
@@ -19,6 +19,16 @@ const LEVEL_OFFSET = 10;
 /** A peak this far from the fitted outline counts half. */
 const HALF_RANK_STEPS = 3;
 const MIN_PEAK_FRACTION = 0.4;
+
+// The smallest colour change inside an edge, as a fraction of the change at the edge.
+const STEP_INNER_CHANGE = 0.25;
+const RAMP_INNER_CHANGE = 0.55;
+const MIN_SHARPNESS = 0.05;
+
+export interface RimPoint extends Point {
+  /** 1 at a step, such as the rim, and near 0 on a ramp, such as the ball's own shading. */
+  sharpness: number;
+}
 
 export const getProfileStepPx = (
   {radius}: Ellipse,
@@ -79,8 +89,20 @@ const getPeakCentroid = (values: number[], peakIndex: number): number => {
   return moment / area;
 };
 
-/** Returns where the colour changes fastest, in fractional steps from the profile's middle. */
-const locateSteepestChange = (colors: Color[]): number | null => {
+const getPeakSharpness = (changes: number[], peakIndex: number): number => {
+  const innerChange =
+    Math.min(...changes.slice(0, peakIndex)) / changes[peakIndex];
+  return clampValue(
+    (RAMP_INNER_CHANGE - innerChange) / (RAMP_INNER_CHANGE - STEP_INNER_CHANGE),
+    MIN_SHARPNESS,
+    1,
+  );
+};
+
+/** Returns where the colour changes fastest. The offset is in fractional steps from the profile's middle. */
+const locateSteepestChange = (
+  colors: Color[],
+): {offset: number; sharpness: number} | null => {
   const changes = colors
     .slice(GRADIENT_SPAN_STEPS)
     .map((color, index) => getColorDistance(colors[index], color));
@@ -95,7 +117,12 @@ const locateSteepestChange = (colors: Color[]): number | null => {
   const isClearPeak =
     ranks[index] > 0 &&
     changes[index] >= MIN_PEAK_FRACTION * Math.max(...changes);
-  return isClearPeak ? getPeakCentroid(changes, index) - middle : null;
+  return isClearPeak
+    ? {
+        offset: getPeakCentroid(changes, index) - middle,
+        sharpness: getPeakSharpness(changes, index),
+      }
+    : null;
 };
 
 /** Locates the rim near an ellipse to a fraction of a pixel, on each ray where the ball's colour ends there. */
@@ -103,7 +130,7 @@ export const findRimPoints = (
   image: RgbImage,
   model: BallModel,
   ellipse: Ellipse,
-): Point[] => {
+): RimPoint[] => {
   const step = getProfileStepPx(ellipse, MIN_STEP_PX);
   return listAngles(RIM_RAY_COUNT).flatMap(angle => {
     const radius = getRadiusAt(ellipse, angle);
@@ -117,18 +144,20 @@ export const findRimPoints = (
           radius + (index - PROFILE_REACH_STEPS) * step,
         ),
     );
-    const offset = isSurfaceBoundary(
-      model,
-      colors[2],
-      colors[colors.length - 3],
-    )
+    const edge = isSurfaceBoundary(model, colors[2], colors[colors.length - 3])
       ? locateSteepestChange(colors)
       : null;
-    if (offset === null) {
+    if (edge === null) {
       return [];
     }
-    const point = getPolarPoint(ellipse.centre, angle, radius + offset * step);
-    return isInsideImage(image, point) ? point : [];
+    const point = getPolarPoint(
+      ellipse.centre,
+      angle,
+      radius + edge.offset * step,
+    );
+    return isInsideImage(image, point)
+      ? {x: point.x, y: point.y, sharpness: edge.sharpness}
+      : [];
   });
 };
 

@@ -3,7 +3,7 @@ import {getDistance} from '../geometry';
 import type {Point, RgbImage} from '../types';
 import type {Circle} from './ballCandidates';
 import {findConsensusEllipse} from './ballConsensus';
-import {findRimPoints, RIM_RAY_COUNT} from './ballEdges';
+import {findRimPoints, RIM_RAY_COUNT, type RimPoint} from './ballEdges';
 import {
   type Ellipse,
   getRadialError,
@@ -13,11 +13,11 @@ import {
 import {getNominalFocalLengthPx} from './markerDetection';
 
 /** Multiples of the main camera's stretch: itself, a telephoto, a wide lens, and one with barrel distortion. */
-const STRETCH_FACTORS = [1, 0, 2, -1];
+export const STRETCH_FACTORS = [1, 0, 2, -1];
 
 const MIN_CONSENSUS_SUPPORT = 0.35;
 const MIN_RIM_POINT_COUNT = 50;
-const REFINEMENT_PASS_COUNT = 3;
+export const REFINEMENT_PASS_COUNT = 3;
 
 /** How far the fitted stretch may be from a sphere's: 0.1 is axes that differ by a further tenth. */
 const MAX_STRETCH_ERROR = 0.1;
@@ -27,17 +27,27 @@ export interface BallOutline extends Ellipse {
   rimCoverage: number;
 }
 
-const getRimCoverage = (ellipse: Ellipse, rimPoints: Point[]): number => {
+/** Returns the rim points that lie on the ellipse. */
+export const selectRimInliers = (
+  ellipse: Ellipse,
+  rimPoints: RimPoint[],
+): RimPoint[] => {
   const maxErrorPx = Math.min(
     0.25 + 0.015 * ellipse.radius,
     0.03 * ellipse.radius,
   );
-  return (
-    rimPoints.filter(
-      point => Math.abs(getRadialError(ellipse, point)) < maxErrorPx,
-    ).length / RIM_RAY_COUNT
+  return rimPoints.filter(
+    point => Math.abs(getRadialError(ellipse, point)) < maxErrorPx,
   );
 };
+
+/** Returns the stretch of a sphere at `centre`, as a phone's main camera sees it. */
+export const predictNominalStretch = (image: RgbImage, centre: Point): Point =>
+  predictSphereStretch(
+    centre,
+    {x: image.width / 2, y: image.height / 2},
+    getNominalFocalLengthPx(image),
+  );
 
 /** Fits the rim around a candidate, or returns null if no sphere could have that outline. */
 export const fitBallOutline = (
@@ -45,11 +55,7 @@ export const fitBallOutline = (
   model: BallModel,
   candidate: Circle,
 ): BallOutline | null => {
-  const {x, y} = predictSphereStretch(
-    candidate.centre,
-    {x: image.width / 2, y: image.height / 2},
-    getNominalFocalLengthPx(image),
-  );
+  const {x, y} = predictNominalStretch(image, candidate.centre);
   const stretches = STRETCH_FACTORS.map(factor => ({
     x: factor * x,
     y: factor * y,
@@ -66,7 +72,7 @@ export const fitBallOutline = (
     stretches,
   );
   const expectedStretch = ellipse.stretch;
-  let rimPoints: Point[] = [];
+  let rimPoints: RimPoint[] = [];
   for (let pass = 0; pass < REFINEMENT_PASS_COUNT; pass++) {
     rimPoints = findRimPoints(image, model, ellipse);
     if (rimPoints.length < MIN_RIM_POINT_COUNT) {
@@ -80,5 +86,8 @@ export const fitBallOutline = (
       return null;
     }
   }
-  return {...ellipse, rimCoverage: getRimCoverage(ellipse, rimPoints)};
+  return {
+    ...ellipse,
+    rimCoverage: selectRimInliers(ellipse, rimPoints).length / RIM_RAY_COUNT,
+  };
 };

@@ -3,6 +3,7 @@ import sharp from 'sharp';
 import {drawBall} from '../../../dev/samples/drawing/drawMarker';
 import {drawOnPicture, renderHeldBall} from '../../../dev/samples/heldBall';
 import {getSamplePath} from '../../../dev/samples/samplePath';
+import {renderSunlitBall} from '../../../dev/samples/sunlitBall';
 import {toRgbImage} from '../media/rgbImage';
 import {detectBall} from './detectBall';
 import type {MarkerDetection} from './markerDetection';
@@ -52,6 +53,17 @@ test("sizes the whole ball when a shadow's edge crosses it", async () => {
   );
 
   expect(getSizeError(ball, 100)).toBeLessThan(0.01);
+});
+
+test.each([
+  {seed: 35, innerEdge: 'its seam'},
+  {seed: 173, innerEdge: 'the end of its lit side'},
+])('sizes a tennis ball by its rim, not by $innerEdge', async ({seed}) => {
+  const {jpeg, diameterPx} = await renderSunlitBall(BACKGROUND, 'ball67', seed);
+
+  const ball = await detectBall(await toRgbImage(sharp(jpeg)), 'ball67', 67);
+
+  expect(getSizeError(ball, diameterPx)).toBeLessThan(0.015);
 });
 
 test('takes the larger of two balls', async () => {

@@ -7,6 +7,7 @@ import type {RgbImage} from '../types';
 import {type Circle, findBallCandidates, MIN_RADIUS_PX} from './ballCandidates';
 import {getSaturation, scoreBallColor} from './ballColor';
 import {measureRimBlurPx} from './ballEdges';
+import {expandToOuterRim} from './ballOuterRim';
 import {type BallOutline, fitBallOutline} from './ballOutline';
 import {refineBallSize} from './ballSize';
 import {
@@ -133,7 +134,8 @@ export const detectBall = async (
   if (!largest) {
     return null;
   }
-  const ball = refineBallSize(image, model, largest);
+  const outline = expandToOuterRim(image, model, largest);
+  const ball = refineBallSize(image, model, outline);
   const sizePx = 2 * getMinorRadius(ball);
   const blurPx = measureRimBlurPx(image, ball);
   const mmPerPixel = diameterMm / sizePx;
@@ -148,7 +150,7 @@ export const detectBall = async (
       Math.hypot(
         (BLUR_TOLERANCE * blurPx) / sizePx,
         HIDDEN_RIM_TOLERANCE *
-          Math.max(0, CLEAR_RIM_COVERAGE - largest.rimCoverage),
+          Math.max(0, CLEAR_RIM_COVERAGE - outline.rimCoverage),
         (TILT_TOLERANCE_RADIANS * getDistance(ball.centre, pixel)) /
           getNominalFocalLengthPx(image),
       ),
