@@ -18,7 +18,8 @@ const MIN_HIGH_CHROMA_SCORE = 30;
 /** Keeps the noise of nearly black pixels out of the logarithm. */
 const LOG_OFFSET = 30;
 
-const getBrightness = (color: Color): number => color[0] + color[1] + color[2];
+export const getBrightness = (color: Color): number =>
+  color[0] + color[1] + color[2];
 
 const getChroma = ([red, green, blue]: Color): number =>
   Math.max(red, green, blue) - Math.min(red, green, blue);

@@ -1,7 +1,6 @@
 import type {BallModel} from '@tailspan/core/markers/markerModels';
 import {MAX_LEVEL_TILT_DEGREES} from '@tailspan/core/measuring/limits';
 import {getDistance} from '../geometry';
-import {sampleColor} from '../media/rgbImage';
 import {getMedian} from '../statistics';
 import type {RgbImage} from '../types';
 import {type Circle, findBallCandidates, MIN_RADIUS_PX} from './ballCandidates';
@@ -17,6 +16,7 @@ import {
   listAngles,
 } from './ellipse';
 import {getNominalFocalLengthPx, type MarkerDetection} from './markerDetection';
+import {sampleRingColors} from './ringColors';
 
 /** Skin and wood share the orange ball's hue, so its thresholds are the higher of the two. */
 const FACE_THRESHOLDS: Record<
@@ -46,13 +46,9 @@ const TILT_TOLERANCE_RADIANS = (MAX_LEVEL_TILT_DEGREES * Math.PI) / 180;
 const getRequiredCoverage = (
   image: RgbImage,
   model: BallModel,
-  {centre, radius}: Circle,
+  circle: Circle,
 ): number | null => {
-  const colors = FACE_RING_FRACTIONS.flatMap(fraction =>
-    listAngles(24).map(angle =>
-      sampleColor(image, getPolarPoint(centre, angle, fraction * radius)),
-    ),
-  );
+  const colors = sampleRingColors(image, circle, FACE_RING_FRACTIONS, 24);
   const {minSaturation, highChromaScore} = FACE_THRESHOLDS[model];
   const score = getMedian(colors.map(color => scoreBallColor(model, ...color)));
   if (

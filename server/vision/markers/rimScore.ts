@@ -1,10 +1,12 @@
 import {getDistance} from '../geometry';
-import {sampleColor} from '../media/rgbImage';
+import {type Color, sampleColor} from '../media/rgbImage';
 import {clampValue, getDotProduct, getMedian} from '../statistics';
 import type {Point, RgbImage} from '../types';
+import {getBrightness} from './ballColor';
 import {RIM_RAY_COUNT, type RimPoint} from './ballEdges';
 import {predictNominalStretch, STRETCH_FACTORS} from './ballOutline';
 import {type Ellipse, getPolarPoint, getRadiusAt, listAngles} from './ellipse';
+import {sampleRingColors} from './ringColors';
 
 const OVERFLOW_WEIGHT = 1.5;
 const STRETCH_ERROR_WEIGHT = 4;
@@ -17,24 +19,21 @@ const RING_POINT_COUNT = 60;
 const MAX_CHROMATICITY_DISTANCE = 0.06;
 
 /** Each channel's share of the sum, which shading does not change. */
-const sampleChromaticity = (image: RgbImage, point: Point): number[] => {
-  const color = sampleColor(image, point);
-  const sum = Math.max(color[0] + color[1] + color[2], 1);
+const getChromaticity = (color: Color): number[] => {
+  const sum = Math.max(getBrightness(color), 1);
   return color.map(level => level / sum);
 };
 
 const measureFaceChromaticity = (
   image: RgbImage,
-  {centre, radius}: Ellipse,
+  ellipse: Ellipse,
 ): number[] => {
-  const samples = INNER_RING_RADII.flatMap(ringRadius =>
-    listAngles(RING_POINT_COUNT).map(angle =>
-      sampleChromaticity(
-        image,
-        getPolarPoint(centre, angle, ringRadius * radius),
-      ),
-    ),
-  );
+  const samples = sampleRingColors(
+    image,
+    ellipse,
+    INNER_RING_RADII,
+    RING_POINT_COUNT,
+  ).map(getChromaticity);
   return [0, 1, 2].map(channel =>
     getMedian(samples.map(sample => sample[channel])),
   );
@@ -45,7 +44,7 @@ const measureColorOverflow = (image: RgbImage, ellipse: Ellipse): number => {
   const faceChromaticity = measureFaceChromaticity(image, ellipse);
   const hasFaceColor = (point: Point): boolean =>
     Math.hypot(
-      ...sampleChromaticity(image, point).map(
+      ...getChromaticity(sampleColor(image, point)).map(
         (share, channel) => share - faceChromaticity[channel],
       ),
     ) < MAX_CHROMATICITY_DISTANCE;
